@@ -1,0 +1,3 @@
+import { Command } from 'commander';
+
+export const readPageCommand = new Command('read-page'); // UNBUILT

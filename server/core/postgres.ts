@@ -1,0 +1,51 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { DRIZZLE_OPTIONS, type Database } from './database';
+import type { Log } from './log';
+import { MIGRATIONS_FOLDER } from './package-files';
+import { createSubscriber } from './postgres-subscriber';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+
+/** Connects to PostgreSQL and brings its schema up to date. */
+export async function openPostgres(url: string, log: Log): Promise<Database> {
+  const connection = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
+  await updateSchema(connection);
+
+  const pool = new pg.Pool(connection);
+  const reportLoss = (error: Error): void => log.warn({ err: error }, 'A database connection was lost');
+  pool.on('error', reportLoss);
+  // The pool hears only its idle clients, and an error that nobody hears ends the process.
+  pool.on('connect', (client) => client.on('error', reportLoss));
+  const subscriber = createSubscriber(connection, reportLoss);
+
+  return {
+    db: drizzle(pool, DRIZZLE_OPTIONS),
+    query: (text, values) => pool.query(text, values),
+    listen: subscriber.listen,
+    close: async () => {
+      await Promise.all([subscriber.close(), pool.end()]);
+    },
+  };
+}
+
+async function updateSchema(connection: pg.ClientConfig): Promise<void> {
+  const client = new pg.Client(connection);
+  await client.connect().catch((cause: unknown) => {
+    throw new Error('The database at DATABASE_URL cannot be reached.', { cause });
+  });
+  try {
+    // Several servers may start at once. The lock goes with the connection.
+    await client.query(`select pg_advisory_lock(hashtext('kayoeru schema'))`);
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_FOLDER });
+    // A time typed in the console is JST. A dump does not carry this setting, so it is no migration.
+    await client.query(`do $$ begin
+      execute format('alter database %I set timezone = ''Asia/Tokyo''', current_database());
+    exception when insufficient_privilege then
+      execute format('alter role current_user in database %I set timezone = ''Asia/Tokyo''', current_database());
+    end $$`);
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,84 @@
+import { toHiragana, toRomaji } from 'wanakana';
+
+// Old and new forms of one character, which people mix freely in names.
+const PLAIN_FORMS: Record<string, string> = {
+  應: '応',
+  學: '学',
+  國: '国',
+  澤: '沢',
+  櫻: '桜',
+  藝: '芸',
+  廣: '広',
+  濱: '浜',
+  龍: '竜',
+  獨: '独',
+  實: '実',
+  髙: '高',
+  﨑: '崎',
+  鷗: '鴎',
+  麴: '麹',
+  惠: '恵',
+  眞: '真',
+  舘: '館',
+  穎: '頴',
+  ヶ: 'ケ',
+  ヵ: 'ケ',
+};
+const OLD_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'gu');
+
+/** A name without what people vary in writing it: width, case, spaces, marks, old characters and the kind of kana. */
+export function spellingKey(name: string): string {
+  return name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(OLD_FORM, (character) => PLAIN_FORMS[character] ?? character)
+    .replace(/[\s\p{P}]/gu, '')
+    .replace(/[ァ-ヴ]+/gu, (katakana) => toHiragana(katakana));
+}
+
+/** Kana or romaji as it sounds, so that とうきょう, Tōkyō and tokyo agree. Kanji stay as they are. */
+export function soundKey(name: string): string {
+  const unaccented = spellingKey(name)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/gu, '')
+    .normalize('NFC');
+  return toRomaji(toHiragana(unaccented.replace(/m(?=[bmp])/g, 'n')))
+    .replace(/['-]/g, '')
+    .replace(/o[ou]+/g, 'o')
+    .replace(/([aeiun])\1+/g, '$1');
+}
+
+const NOT_FOUND = 4;
+
+/** Prepares a search of things by any of their names. Whole matches come first, then beginnings, then the rest. */
+export function nameSearch<Item>(
+  items: readonly Item[],
+  namesOf: (item: Item) => (string | null)[],
+): (query: string) => Item[] {
+  const entries = items.map((item) => {
+    const names = namesOf(item).filter((name) => name !== null);
+    return { item, spellings: names.map(spellingKey), sounds: names.map(soundKey) };
+  });
+
+  return (query) => {
+    if (query.trim() === '') return [...items];
+    const spelling = spellingKey(query);
+    if (spelling === '') return [];
+    // Kana is matched as written. Only romaji is loose about long vowels.
+    const sound = /\p{Script=Latin}/u.test(spelling) ? soundKey(query) : null;
+    return entries
+      .map(({ item, spellings, sounds }) => ({
+        item,
+        rank: Math.min(rankOf(spellings, spelling), sound ? rankOf(sounds, sound) : NOT_FOUND),
+      }))
+      .filter(({ rank }) => rank < NOT_FOUND)
+      .sort((a, b) => a.rank - b.rank)
+      .map(({ item }) => item);
+  };
+}
+
+function rankOf(keys: readonly string[], wanted: string): number {
+  if (keys.includes(wanted)) return 1;
+  if (keys.some((key) => key.startsWith(wanted))) return 2;
+  return keys.some((key) => key.includes(wanted)) ? 3 : NOT_FOUND;
+}

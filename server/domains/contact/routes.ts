@@ -1,0 +1,6 @@
+import type { Context } from '../../core/context';
+import type { Api } from '../../core/http';
+
+export function contactRoutes(_api: Api, _context: Context): void {
+  // UNBUILT
+}

@@ -1,0 +1,9 @@
+import { jsonb, pgEnum, pgTable } from 'drizzle-orm/pg-core';
+import type { FeatureCollection } from 'geojson';
+
+export const mapLayerKind = pgEnum('map_layer_kind', ['land', 'tracks']);
+
+export const mapLayers = pgTable('map_layers', {
+  kind: mapLayerKind().primaryKey(),
+  features: jsonb().$type<FeatureCollection>().notNull(),
+});
