@@ -1,0 +1,37 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import type { Remote } from '@/core/network/api';
+import { asFailure, useFailureText } from '@/core/network/failure';
+import { useCommonText } from '@/core/text/common';
+import { Prompt } from './Prompt';
+import { Waiting } from './Waiting';
+
+interface Props<Data> {
+  remote: Remote<Data>;
+  /** How many rows to outline while it loads. */
+  rows?: number;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows what a query has, even if refreshing it failed. With nothing to show, it waits or says why. */
+export function Loaded<Data>({ remote, rows, children }: Props<Data>): ReactNode {
+  if (remote.data !== undefined) return children(remote.data);
+  if (remote.error && !remote.isFetching) return <LoadFailure error={remote.error} onRetry={remote.refetch} />;
+  return <Waiting rows={rows} />;
+}
+
+export function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
+  const common = useCommonText();
+  const describe = useFailureText();
+  const isOffline = asFailure(error).kind === 'offline';
+  return (
+    <Prompt
+      icon={isOffline ? WifiOff : CircleAlert}
+      tint={isOffline ? 'grey' : 'rose'}
+      title={common(isOffline ? 'noConnection' : 'loadFailed')}
+      message={describe(error)}
+      action={{ label: common('retry'), onPress: () => void onRetry() }}
+    />
+  );
+}

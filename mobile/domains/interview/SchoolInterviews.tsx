@@ -1,0 +1,6 @@
+import type { SchoolDetail } from '@kayoeru/contract/school';
+import type { ReactNode } from 'react';
+
+export function SchoolInterviews(_props: { school: SchoolDetail }): ReactNode {
+  return null; // UNBUILT
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function AlertReceiver(): ReactNode {
+  return null; // UNBUILT
+}

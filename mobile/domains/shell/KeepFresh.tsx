@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useFavorites } from '../favorite/hooks';
+import { favoriteApi } from '../favorite/repository';
+import { schoolApi } from '../school/repository';
+
+// About as many as the device has room to keep.
+const MOST_SCHOOLS_KEPT = 100;
+
+/** Fetches what must stay readable offline, whether or not its screen is ever opened. */
+export function KeepFresh(): ReactNode {
+  favoriteApi.endpoints.favorites.useQuerySubscription();
+  const favorites = useFavorites().data ?? [];
+  return favorites.slice(0, MOST_SCHOOLS_KEPT).map(({ schoolId }) => <KeepSchool key={schoolId} id={schoolId} />);
+}
+
+function KeepSchool({ id }: { id: string }): ReactNode {
+  schoolApi.endpoints.school.useQuerySubscription(id, { refetchOnFocus: false });
+  return null;
+}

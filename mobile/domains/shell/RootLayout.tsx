@@ -1,0 +1,42 @@
+import { Stack } from 'expo-router';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { type ReactNode, useEffect } from 'react';
+import { useAppSelector } from '@/core/store/hooks';
+import { openAppStore } from '@/core/store/instance';
+import { selectIsRestored } from '@/core/store/runtime';
+import { selectToken } from '@/core/store/session';
+import { useTypeface } from '@/core/theme/fonts';
+import { Providers } from './Providers';
+import { useStackOptions } from './stack-options';
+
+void preventAutoHideAsync();
+
+export function RootLayout(): ReactNode {
+  return (
+    <Providers store={openAppStore().store}>
+      <RootStack />
+    </Providers>
+  );
+}
+
+function RootStack(): ReactNode {
+  const options = useStackOptions();
+  const isSignedIn = useAppSelector(selectToken) !== null;
+  const hasTypeface = useTypeface();
+  const isReady = useAppSelector(selectIsRestored) && hasTypeface;
+  useEffect(() => {
+    if (isReady) hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <Stack screenOptions={options}>
+      <Stack.Protected guard={isSignedIn}>
+        <Stack.Screen name="(main)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

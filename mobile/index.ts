@@ -1,0 +1,3 @@
+// Replies are restored only for endpoints that exist by then, and a background task loads no screen.
+import './domains/shell/MainLayout';
+import 'expo-router/entry';

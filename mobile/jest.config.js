@@ -1,0 +1,27 @@
+const SHIPPED_AS_MODULES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  'standard-navigation',
+  'lucide',
+  '@shopify',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'redux',
+  'gifted-charts',
+];
+
+// Components are tested as each phone builds them. Tests of plain rules (`.test.ts`) run under Vitest.
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    rootDir: __dirname,
+    testMatch: ['**/*.test.tsx'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_AS_MODULES.join('|')})`],
+  })),
+};

@@ -1,0 +1,1 @@
+export const corner = { mark: 4, small: 8, tile: 12, card: 16, sheet: 24, pill: 999 } as const;
