@@ -1,0 +1,125 @@
+import { type Day, shiftDay } from '@kayoeru/contract/time';
+import type { Span } from './plain-text';
+import { type DateSetting, WEEKDAYS, type WrittenDate, daysBetween, settleDay, yearOfEra } from './year';
+
+export interface DateMention extends Span {
+  /** Null where there is no such day, or its weekday fits no near year. */
+  day: Day | null;
+  written: WrittenDate;
+  /** It closes a range that the mention before it opens. */
+  endsRange: boolean;
+}
+
+const ENGLISH_WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
+const ENGLISH_WEEKDAY = String.raw`(?:${ENGLISH_WEEKDAYS.join('|')})(?:[a-z]{0,3}day|r?s?)\b\.?`;
+const WEEKDAY = [
+  String.raw` ?[(\[【〔<〈] ?(?:[祝休]日?[・,、/ ]?)?(?<bracketed>[${WEEKDAYS}]|${ENGLISH_WEEKDAY})(?:曜日?)?(?:[・,、/ ][^\d)\]】〕>〉]{0,7}|[祝休]日?)?[)\]】〕>〉]`,
+  String.raw` ?\((?:祝|休|振休)日?\)`,
+  String.raw`[ .]?(?<bare>[${WEEKDAYS}](?:曜日?|・?祝|(?![\p{Script=Han}ぁ-んァ-ヶ]))|${ENGLISH_WEEKDAY})`,
+].join('|');
+
+const YEAR = String.raw`(?:(?<western>(?:19|20)\d\d)|(?<era>令和|平成|[RH]) ?(?<eraYear>元|\d\d?)|(?<short>[23]\d)(?=[./]\d\d?[./]\d|年))`;
+const ASIDE = String.raw`(?: ?\((?:令和|平成|[RH]|20)[^)]{1,6}\))?`;
+const FULL_DATE = new RegExp(
+  String.raw`(?<![\d:]|\d[.,])(?:${YEAR}${ASIDE} ?(?<afterYear>[年./ -])${ASIDE} ?)?` +
+    String.raw`(?<month>\d\d?) ?(?<mark>[月./-]) ?(?<date>\d\d?)(?!\d|:\d)(?<unit> ?日)?(?<weekday>${WEEKDAY})?`,
+  'giu',
+);
+const LATER_DATE = new RegExp(
+  String.raw`(?<joint> ?(?:[、,・/&～–―ー−-]|から|と|および|及び|または)? ?)(?<date>\d\d?)(?!\d|:\d| ?[月/.])(?<unit> ?日(?![間目前後]))?(?<weekday>${WEEKDAY})?`,
+  'iuy',
+);
+const LIST_GOES_ON = /^(?: ?[、,・～-] ?\d\d?){1,12} ?[日(]/;
+const RANGE_JOINT = /^ ?(?:[～–―ー−-]|から|より) ?$/;
+const COUNTED_THING = /^ ?[回名人時年週組件号期校%つ円歳分]/;
+
+type Parts = Partial<Record<string, string>>;
+
+/** Every date in a text that `toPlainText` has prepared. */
+export function findDates(text: string, setting: DateSetting): DateMention[] {
+  const mentions: DateMention[] = [];
+  function add(written: WrittenDate, start: number, end: number): DateMention {
+    const last = mentions.at(-1);
+    const endsRange = last !== undefined && RANGE_JOINT.test(text.slice(last.end, start));
+    const mention = { start, end, written, endsRange, day: settleDay(written, setting, last?.day ?? null) };
+    mentions.push(mention);
+    return mention;
+  }
+
+  FULL_DATE.lastIndex = 0;
+  for (let match = FULL_DATE.exec(text); match; match = FULL_DATE.exec(text)) {
+    const parts: Parts = match.groups ?? {};
+    const span = { start: match.index, end: FULL_DATE.lastIndex };
+    if (!isDate(parts, text, span)) continue;
+    let last = add({ year: yearOf(parts), month: Number(parts.month), ...dateOf(parts) }, span.start, span.end);
+    for (let later = laterDate(text, last); later; later = laterDate(text, last)) {
+      last = add(later.written, later.start, later.end);
+    }
+    FULL_DATE.lastIndex = last.end;
+  }
+  return mentions;
+}
+
+/** Tells a date from a fraction, a decimal, a telephone number or part of an address. */
+function isDate(parts: Parts, text: string, { start, end }: Span): boolean {
+  const [month, date] = [Number(parts.month), Number(parts.date)];
+  if (month < 1 || month > 12 || date < 1 || date > 31) return false;
+  const before = text.slice(Math.max(0, start - 2), start);
+  const after = text.slice(end, end + 60);
+  if (parts.mark === '月') return Boolean(parts.unit ?? parts.weekday) || LIST_GOES_ON.test(after) || after === '';
+  if (parts.weekday) return true;
+  if (/[a-z][/=_-]?$/i.test(before) && !/^(?: |$)/.test(after)) return false;
+  if (parts.afterYear) return !/^[/-]\w/.test(after) || /^-20\d\d/.test(after);
+  if (parts.mark !== '/' || COUNTED_THING.test(after) || /^\/\d/.test(after) || /\d\/$/.test(before)) return false;
+  const readsAsFraction =
+    /[の約]$/.test(before) || /^ ?(?:[をが額頁]|程度|以[上下内]|未満|相当|[免減]|ページ)/.test(after);
+  return !(readsAsFraction && month < date && date <= 10);
+}
+
+/** A day that leaves out its month, as in 9月18日、19日. */
+function laterDate(text: string, last: DateMention): (Span & { written: WrittenDate }) | null {
+  LATER_DATE.lastIndex = last.end;
+  const parts: Parts | undefined = LATER_DATE.exec(text)?.groups;
+  if (!parts) return null;
+  const { joint = '' } = parts;
+  const end = LATER_DATE.lastIndex;
+  const after = text.slice(end, end + 60);
+  const isBareLikeLast = joint.trim() !== '' && /\d/.test(text.charAt(last.end - 1)) && /^(?:[ 、,・)]|$)/.test(after);
+  if (!parts.unit && !parts.weekday && !isBareLikeLast && !LIST_GOES_ON.test(after)) return null;
+
+  const { date, weekday } = dateOf(parts);
+  const month = date > last.written.date ? last.written.month : (last.written.month % 12) + 1;
+  const year = last.day ? Number(last.day.slice(0, 4)) + (month < last.written.month ? 1 : 0) : undefined;
+  return {
+    start: last.end + joint.length,
+    end,
+    written: { year: weekday === undefined ? undefined : year, month, date, weekday },
+  };
+}
+
+function yearOf({ western, era, eraYear, short }: Parts): number | undefined {
+  if (era && eraYear) return yearOfEra(era, eraYear);
+  if (short) return 2000 + Number(short);
+  return western ? Number(western) : undefined;
+}
+
+function dateOf(parts: Parts): Pick<WrittenDate, 'date' | 'weekday'> {
+  const date = Number(parts.date);
+  const name = parts.bracketed ?? parts.bare;
+  if (!name) return { date };
+  const english = ENGLISH_WEEKDAYS.indexOf(name.slice(0, 3).toLowerCase());
+  return { date, weekday: english >= 0 ? english : WEEKDAYS.indexOf(name.charAt(0)) };
+}
+
+const LONGEST_LISTED_RANGE = 14;
+
+/** The days that mentions name. A range of up to two weeks gives every day, and a longer one its two ends. */
+export function listDays(mentions: readonly DateMention[]): Day[] {
+  return mentions.flatMap(({ day, endsRange }, index) => {
+    const first = endsRange ? mentions[index - 1]?.day : null;
+    if (!day) return [];
+    const length = first ? daysBetween(first, day) : 0;
+    if (!first || length < 1 || length > LONGEST_LISTED_RANGE) return [day];
+    return Array.from({ length }, (_, offset) => shiftDay(first, offset + 1));
+  });
+}
