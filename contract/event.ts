@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { RecordId } from './input';
 import { SchoolName } from './school';
-import { Moment, Timestamp } from './time';
+import { Moment, Timestamp, hasTime, shiftDay, toInstant } from './time';
 
 export const EVENT_TYPES = ['info_session', 'festival', 'open_campus', 'trial_exam', 'other'] as const;
 export const EventType = z.enum(EVENT_TYPES);
@@ -20,6 +21,27 @@ export const EventSwitches = z.object({
   notifyChanges: z.boolean(),
 });
 export type EventSwitches = z.infer<typeof EventSwitches>;
+
+export const DEFAULT_SWITCHES: EventSwitches = {
+  saved: false,
+  booked: false,
+  notify: true,
+  notifySeats: true,
+  notifyBooking: true,
+  notifyChanges: true,
+};
+
+export const SwitchChanges = EventSwitches.partial();
+export type SwitchChanges = z.infer<typeof SwitchChanges>;
+
+/** Everything that a change sets: "Booked" also saves the event. */
+export function withImplied(changes: SwitchChanges): SwitchChanges {
+  return changes.booked ? { saved: true, ...changes } : changes;
+}
+
+/** All on or all off. It names the events, so that a change which waited offline spares those added since. */
+export const BulkSwitch = z.object({ eventIds: z.array(RecordId).max(1000), notify: z.boolean() });
+export type BulkSwitch = z.infer<typeof BulkSwitch>;
 
 export const EventPref = EventSwitches.extend({ eventId: z.string() });
 export type EventPref = z.infer<typeof EventPref>;
@@ -47,3 +69,55 @@ export const SchoolEvent = z.object({
   pref: EventSwitches,
 });
 export type SchoolEvent = z.infer<typeof SchoolEvent>;
+
+/** Soonest first. Without a school, it holds the favourites' events and every saved one. */
+export const EventList = z.object({ events: z.array(SchoolEvent) });
+export type EventList = z.infer<typeof EventList>;
+
+export const ChangedField = SchoolEvent.keyof().extract([
+  'capacityStatus',
+  'startsAt',
+  'endsAt',
+  'venue',
+  'bookingOpensAt',
+  'bookingOpensText',
+  'bookingClosesAt',
+  'bookingUrl',
+  'audience',
+  'title',
+  'type',
+]);
+export type ChangedField = z.infer<typeof ChangedField>;
+
+/** Values are written as the event's own fields are. Changes made together share `detectedAt`. */
+export const EventChange = z.object({
+  id: z.string(),
+  eventId: z.string(),
+  field: ChangedField,
+  oldValue: z.string().nullable(),
+  newValue: z.string().nullable(),
+  detectedAt: Timestamp,
+});
+export type EventChange = z.infer<typeof EventChange>;
+
+export const EventDetail = SchoolEvent.extend({
+  /** Newest first. */
+  changes: z.array(EventChange),
+});
+export type EventDetail = z.infer<typeof EventDetail>;
+
+/** The private address of the saved events as iCalendar. Null while there is none. */
+export const CalendarSubscription = z.object({ url: z.string().nullable() });
+export type CalendarSubscription = z.infer<typeof CalendarSubscription>;
+
+export type EventSpan = Pick<SchoolEvent, 'startsAt' | 'endsAt'>;
+
+/** When an event is over. A day with no time lasts until its midnight. */
+export function endOf({ startsAt, endsAt }: EventSpan): Date {
+  const ends = [startsAt, endsAt ?? startsAt].map((moment) => (hasTime(moment) ? moment : shiftDay(moment, 1)));
+  return new Date(Math.max(...ends.map((moment) => toInstant(moment).getTime())));
+}
+
+export function isPast(event: EventSpan, now: Date): boolean {
+  return endOf(event) <= now;
+}

@@ -1,10 +1,8 @@
-/** What a gateway carries to a device: text to show, and what a tap opens. */
-export interface PushPayload {
+import type { NotificationContent } from './notification';
+
+/** What a gateway carries to a device. After a crash it may be sent again, under the same id. */
+export interface PushPayload extends NotificationContent {
   id: string;
-  kind: string;
-  title: string;
-  body: string;
-  eventId: string | null;
 }
 
 /** The way from the server to a user's devices. A setting picks the implementation on each side. */
@@ -19,3 +17,14 @@ export interface PushGateway {
 
 export type DevicePushGateway = Pick<PushGateway, 'register' | 'onReceive'>;
 export type ServerPushGateway = Pick<PushGateway, 'send'>;
+
+/** The database channel that wakes waiting feed requests. Its payload is user ids, with commas between. */
+export const FEED_CHANNEL = 'feed_changed';
+
+/** What the server lends to a gateway. */
+export interface GatewayHost {
+  query(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
+}
+
+/** The default export of the module that `PUSH_GATEWAY` names. */
+export type ServerGatewayFactory = (host: GatewayHost) => ServerPushGateway | Promise<ServerPushGateway>;
