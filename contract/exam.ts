@@ -31,3 +31,8 @@ export const ExamSession = z.object({
   scores: z.partialRecord(ScoreScale, z.number()),
 });
 export type ExamSession = z.infer<typeof ExamSession>;
+
+/** An exam season runs from April to March, and is named after the year in which its pupils enter. */
+export function seasonOf(day: Day): number {
+  return Number(day.slice(0, 4)) + (day.slice(5) >= '04-01' ? 1 : 0);
+}

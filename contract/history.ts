@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { ScoreScale, Sex } from './exam';
 
+/** A history covers so many years, ending at the school's newest. */
+export const HISTORY_YEARS = 6;
+
 export const ScoreRecord = z.object({
   year: z.int(),
   scale: ScoreScale,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Commute, CommuteSummary, StationAccess } from './commute';
-import { ExamSession } from './exam';
+import { ExamSession, ScoreScale } from './exam';
 import { Place, Prefecture } from './geography';
 import { PassRateSum, PlacementRecord, ScoreRecord } from './history';
 import { RecordId } from './input';
@@ -33,6 +33,9 @@ export const ScoreSource = z.discriminatedUnion('kind', [
 ]);
 export type ScoreSource = z.infer<typeof ScoreSource>;
 
+export const Rating = z.object({ score: z.number(), source: ScoreSource });
+export type Rating = z.infer<typeof Rating>;
+
 /** A school as one user sees it in a list: on their scale, from their station. */
 export const SchoolSummary = SchoolName.extend({
   ...Place.shape,
@@ -57,6 +60,8 @@ export const SchoolDetail = SchoolSummary.extend({
   topUniPassRate: z.number().nullable(),
   /** Null where the rate is the operator's own value. */
   passRateSum: PassRateSum.nullable(),
+  /** The school's score on each scale that rates it. */
+  ratings: z.partialRecord(ScoreScale, Rating),
   stationIds: z.array(z.string()),
   stations: z.array(StationAccess),
   commute: Commute.nullable(),

@@ -38,6 +38,7 @@ export const placementHistories = pgTable(
     check('placement_histories_count', isBetween(record.count, 0, 100_000)),
   ],
 );
+export type PlacementRow = typeof placementHistories.$inferSelect;
 
 export const graduatingClasses = pgTable(
   'graduating_classes',
@@ -47,3 +48,4 @@ export const graduatingClasses = pgTable(
     check('graduating_classes_graduates', isBetween(row.graduates, 0, 10_000)),
   ],
 );
+export type GraduatingClassRow = typeof graduatingClasses.$inferSelect;

@@ -1,5 +1,47 @@
+import { RecordId } from '@kayoeru/contract/input';
+import { SchoolDetail } from '@kayoeru/contract/school';
+import { SchoolDetailQuery, SchoolQuery, SearchResults } from '@kayoeru/contract/search';
+import { z } from 'zod';
 import type { Api } from '../../core/http';
+import { Refusal, notFound } from '../../core/refusal';
+import { limitsCommute } from '../search/filters';
 import type { SchoolService } from './service';
-export function schoolRoutes(_api: Api, _schools: SchoolService): void {
-  // UNBUILT
+
+export function schoolRoutes(api: Api, schools: SchoolService): void {
+  api.get(
+    '/schools',
+    {
+      schema: {
+        summary: 'Every school that meets the filters. Lists are comma-separated',
+        querystring: SchoolQuery,
+        response: { 200: SearchResults },
+      },
+    },
+    ({ user, query }) => {
+      if (limitsCommute(query) && !user.homeStationId) {
+        throw new Refusal(400, 'no_home_station', {
+          en: 'Choose a home station before filtering by commute.',
+          ja: '通学の条件で絞り込むには、最寄り駅を設定してください。',
+        });
+      }
+      return schools.search(user, query);
+    },
+  );
+
+  api.get(
+    '/schools/:id',
+    {
+      schema: {
+        summary: 'One school, with its route, sittings and six years of figures',
+        params: z.object({ id: RecordId }),
+        querystring: SchoolDetailQuery,
+        response: { 200: SchoolDetail },
+      },
+    },
+    async ({ user, params, query }) => {
+      const school = await schools.detail(user, params.id, query.maxTransfers);
+      if (!school) throw notFound({ en: 'school', ja: '学校' });
+      return school;
+    },
+  );
 }

@@ -1,0 +1,92 @@
+import type { CommuteSummary } from '@kayoeru/contract/commute';
+import { type ExamSession, type ExamSubject, type ScoreScale, type Sex, seasonOf } from '@kayoeru/contract/exam';
+import type { ScoreRecord } from '@kayoeru/contract/history';
+import type { Rating, SchoolSummary } from '@kayoeru/contract/school';
+import type { ExamDateChoice } from '@kayoeru/contract/search';
+import type { Day } from '@kayoeru/contract/time';
+import { sortBy } from 'es-toolkit';
+import { choiceOf } from './exam-dates';
+import type { School } from './school';
+
+/** What decides which of a school's sittings and figures count. */
+export interface Applicant {
+  scale: ScoreScale;
+  sex: Sex | null;
+  returnee: boolean;
+}
+
+export interface OpenSitting {
+  rating: Rating | null;
+  /** The choices of the date filter that find it. Empty for a past season's, whose next date is not known. */
+  dates: ExamDateChoice[];
+  subjects: ExamSubject[];
+}
+
+/** A school as it stands for one kind of applicant. */
+export interface Prospect {
+  school: School;
+  /** Highest score first. A school with no sitting for the applicant has one of which only the score may be known. */
+  sittings: OpenSitting[];
+  rating: Rating | null;
+  firstExamDate: Day | null;
+}
+
+export function prospectOf(school: School, { scale, sex, returnee }: Applicant, season: number | null): Prospect {
+  // A single-sex school has one set of figures, whoever looks at it.
+  const takesAll = sex === null || school.gender === 'boys' || school.gender === 'girls';
+  const isForChild = (figure: { sex: Sex | null }): boolean => takesAll || figure.sex === null || figure.sex === sex;
+  const isCurrent = ({ date }: ExamSession): boolean => seasonOf(date) === season;
+
+  const open = school.examSessions.filter((sitting) => isForChild(sitting) && (returnee || !sitting.returnee));
+  const history = school.scoreHistory.filter((record) => record.scale === scale && isForChild(record));
+  const fallback = open.some(({ scores }) => scale in scores) ? null : newestRating(history, sex);
+
+  const known = open.map((sitting) => ({
+    rating: ratingOf(sitting, scale) ?? fallback,
+    dates: isCurrent(sitting) ? [sitting.date, choiceOf(sitting.date)] : [],
+    subjects: sitting.subjects,
+  }));
+  const sittings = known.length > 0 ? known : [{ rating: fallback, dates: [], subjects: [] }];
+  sittings.sort((a, b) => (b.rating?.score ?? 0) - (a.rating?.score ?? 0));
+
+  return {
+    school,
+    sittings,
+    rating: sittings[0]?.rating ?? null,
+    firstExamDate: open.find((sitting) => !sitting.returnee && isCurrent(sitting))?.date ?? null,
+  };
+}
+
+function ratingOf({ scores, date, slot, label, sex, returnee }: ExamSession, scale: ScoreScale): Rating | null {
+  const score = scores[scale];
+  return score === undefined ? null : { score, source: { kind: 'sitting', date, slot, label, sex, returnee } };
+}
+
+/** Within the newest year, the figure for the child's sex comes before one for both, and then the higher. */
+function newestRating(history: readonly ScoreRecord[], childSex: Sex | null): Rating | null {
+  const isOwn = ({ sex }: ScoreRecord): number => Number(childSex !== null && sex === childSex);
+  const newest = sortBy(history, ['year', isOwn, 'score']).at(-1);
+  return newest ? { score: newest.score, source: { kind: 'history', year: newest.year, sex: newest.sex } } : null;
+}
+
+export function summaryOf(
+  { school, firstExamDate }: Prospect,
+  rating: Rating | null,
+  commute: CommuteSummary | null,
+): SchoolSummary {
+  return {
+    id: school.id,
+    name: school.name,
+    shortName: school.shortName,
+    fictional: school.fictional,
+    lat: school.lat,
+    lng: school.lng,
+    prefecture: school.prefecture,
+    type: school.type,
+    gender: school.gender,
+    score: rating?.score ?? null,
+    scoreSource: rating?.source ?? null,
+    firstExamDate,
+    commute,
+  };
+}

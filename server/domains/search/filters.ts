@@ -1,0 +1,46 @@
+import { BAND_MINUTES, type CommuteSummary } from '@kayoeru/contract/commute';
+import type { Rating } from '@kayoeru/contract/school';
+import type { SchoolQuery } from '@kayoeru/contract/search';
+import type { OpenSitting } from '../school/prospect';
+import type { School } from '../school/school';
+import { FAILS, MEETS, type Verdict, both, hasAnyOf, isOneOf, isTrue, isWithin } from './verdict';
+
+export function judgeFacts(school: School, query: SchoolQuery): Verdict {
+  const kind = both(isOneOf(school.type, query.types), isOneOf(school.gender, query.genders));
+  const place = isOneOf(school.prefecture, query.prefectures);
+  const results = isWithin(school.topUniPassRate, query.minPassRate);
+  const returnees = query.returnee ? isTrue(school.hasReturneeExam) : MEETS;
+  return both(both(kind, place), both(results, returnees));
+}
+
+/** One sitting must meet the date, subject and score filters together. The rating is the highest such sitting's. */
+export function judgeSittings(
+  sittings: readonly OpenSitting[],
+  { examDates, subjects, minScore, maxScore }: SchoolQuery,
+): { verdict: Verdict; rating: Rating | null } {
+  const fitOf = (sitting: OpenSitting): Verdict =>
+    both(hasAnyOf(sitting.dates, examDates), hasAnyOf(sitting.subjects, subjects));
+  let fit: Verdict = FAILS;
+  for (const sitting of sittings) if (fitOf(sitting) > fit) fit = fitOf(sitting);
+
+  // The score is unknown only if none of the sittings that fit has one.
+  let score = isWithin(null, minScore, maxScore);
+  for (const sitting of sittings) {
+    if (!sitting.rating || fitOf(sitting) !== fit) continue;
+    score = isWithin(sitting.rating.score, minScore, maxScore);
+    if (score === MEETS) return { verdict: fit, rating: sitting.rating };
+  }
+  return { verdict: both(fit, score), rating: null };
+}
+
+export function limitsCommute({ maxMinutes, maxTransfers, departAfter }: SchoolQuery): boolean {
+  return maxMinutes !== undefined || maxTransfers !== undefined || departAfter !== undefined;
+}
+
+/** Whether a commute is within the limits, in the band of ten more minutes, or beyond. Having no route is beyond. */
+export function reachOf(commute: CommuteSummary | null, query: SchoolQuery): 'within' | 'band' | 'beyond' {
+  if (!commute) return limitsCommute(query) ? 'beyond' : 'within';
+  const { maxMinutes = Infinity, departAfter = '00:00' } = query;
+  if (commute.latestDeparture < departAfter || commute.minutes > maxMinutes + BAND_MINUTES) return 'beyond';
+  return commute.minutes > maxMinutes ? 'band' : 'within';
+}
