@@ -1,9 +1,9 @@
 import { jsonb, pgEnum, pgTable } from 'drizzle-orm/pg-core';
-import type { FeatureCollection } from 'geojson';
+import type { Layer } from './layer';
 
 export const mapLayerKind = pgEnum('map_layer_kind', ['land', 'tracks']);
 
 export const mapLayers = pgTable('map_layers', {
   kind: mapLayerKind().primaryKey(),
-  features: jsonb().$type<FeatureCollection>().notNull(),
+  features: jsonb().$type<Layer>().notNull(),
 });
