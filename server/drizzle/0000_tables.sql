@@ -1,4 +1,5 @@
 CREATE TYPE "public"."access_mode" AS ENUM('walk', 'bus');--> statement-breakpoint
+CREATE TYPE "public"."contact_category" AS ENUM('opinion', 'request', 'bug');--> statement-breakpoint
 CREATE TYPE "public"."source_kind" AS ENUM('events', 'news');--> statement-breakpoint
 CREATE TYPE "public"."capacity_status" AS ENUM('unknown', 'available', 'full', 'cancelled_event');--> statement-breakpoint
 CREATE TYPE "public"."event_type" AS ENUM('info_session', 'festival', 'open_campus', 'trial_exam', 'other');--> statement-breakpoint
@@ -20,6 +21,14 @@ CREATE TABLE "sessions" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"link_hash" text PRIMARY KEY NOT NULL,
+	"short_hash" text NOT NULL,
+	"email" text NOT NULL,
+	"tries" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "access_routes" (
 	"school_id" text NOT NULL,
 	"station_id" text NOT NULL,
@@ -33,6 +42,15 @@ CREATE TABLE "timetable_feeds" (
 	"name" text PRIMARY KEY NOT NULL,
 	"content" "bytea" NOT NULL,
 	"imported_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "contact_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"category" "contact_category" NOT NULL,
+	"body" text NOT NULL,
+	"reply_email" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sources" (
@@ -189,7 +207,8 @@ CREATE TABLE "questions" (
 	"status" "question_status" DEFAULT 'open' NOT NULL,
 	"answer" text,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
-	"answered_at" timestamp (3) with time zone
+	"answered_at" timestamp (3) with time zone,
+	CONSTRAINT "questions_answer" CHECK (("questions"."status" = 'answered') = ("questions"."answer" is not null))
 );
 --> statement-breakpoint
 CREATE TABLE "teachers" (
@@ -279,6 +298,7 @@ CREATE TABLE "stations" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_routes" ADD CONSTRAINT "access_routes_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "access_routes" ADD CONSTRAINT "access_routes_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "contact_messages" ADD CONSTRAINT "contact_messages_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "event_prefs" ADD CONSTRAINT "event_prefs_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_prefs" ADD CONSTRAINT "event_prefs_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
@@ -300,6 +320,8 @@ ALTER TABLE "exam_sessions" ADD CONSTRAINT "exam_sessions_school_id_schools_id_f
 ALTER TABLE "line_stops" ADD CONSTRAINT "line_stops_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "line_stops" ADD CONSTRAINT "line_stops_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_email" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "contact_messages_user" ON "contact_messages" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "event_prefs_event" ON "event_prefs" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "events_school" ON "events" USING btree ("school_id","starts_at");--> statement-breakpoint
 CREATE INDEX "favorites_school" ON "favorites" USING btree ("school_id");--> statement-breakpoint

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@kayoeru/contract/time';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
+import type { Db } from '../../core/database';
 import { createSecret, hashSecret } from '../../core/secret';
 import { type User, profiles } from '../profile/model';
 import { sessions } from './model';
@@ -13,6 +14,10 @@ export async function startSession({ db, clock }: Pick<Context, 'db' | 'clock'>,
   const expiresAt = new Date(clock.now().getTime() + SESSION_MS);
   await db.insert(sessions).values({ tokenHash: hashSecret(token), userId, expiresAt });
   return token;
+}
+
+export async function endSession(db: Db, token: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, hashSecret(token)));
 }
 
 /** Prepares the look-up that every request makes. A session that is in use is renewed, at most once a day. */
