@@ -1,0 +1,17 @@
+import type { SchoolQuery, SearchResults } from '@kayoeru/contract/search';
+import { api } from '@/core/network/api';
+
+export const searchApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    search: build.query<SearchResults, SchoolQuery>({
+      query: (query) => ({ url: '/schools', params: toParams(query) }),
+      providesTags: ['Viewpoint'],
+    }),
+  }),
+});
+
+/** Lists are comma-separated, and what is not set is left out. */
+function toParams(query: SchoolQuery): Record<string, string> {
+  const texts = Object.entries(query).map(([field, value]) => [field, String(value ?? '')] as const);
+  return Object.fromEntries(texts.filter(([, text]) => text !== ''));
+}
