@@ -46,35 +46,7 @@ export type BulkSwitch = z.infer<typeof BulkSwitch>;
 export const EventPref = EventSwitches.extend({ eventId: z.string() });
 export type EventPref = z.infer<typeof EventPref>;
 
-export const SchoolEvent = z.object({
-  id: z.string(),
-  schoolId: z.string(),
-  school: SchoolName,
-  title: z.string(),
-  type: EventType,
-  startsAt: Moment,
-  endsAt: Moment.nullable(),
-  venue: z.string().nullable(),
-  audience: z.string().nullable(),
-  bookingOpensAt: Moment.nullable(),
-  /** The school's own words, where they fix no day for booking to open. */
-  bookingOpensText: z.string().nullable(),
-  bookingClosesAt: Moment.nullable(),
-  bookingUrl: z.string().nullable(),
-  capacityStatus: CapacityStatus,
-  sourceUrl: z.string().nullable(),
-  sourceHash: z.string(),
-  checkedAt: Timestamp.nullable(),
-  updatedAt: Timestamp,
-  pref: EventSwitches,
-});
-export type SchoolEvent = z.infer<typeof SchoolEvent>;
-
-/** Soonest first. Without a school, it holds the favourites' events and every saved one. */
-export const EventList = z.object({ events: z.array(SchoolEvent) });
-export type EventList = z.infer<typeof EventList>;
-
-export const ChangedField = SchoolEvent.keyof().extract([
+export const ChangedField = z.enum([
   'capacityStatus',
   'startsAt',
   'endsAt',
@@ -100,11 +72,35 @@ export const EventChange = z.object({
 });
 export type EventChange = z.infer<typeof EventChange>;
 
-export const EventDetail = SchoolEvent.extend({
-  /** Newest first. */
+export const SchoolEvent = z.object({
+  id: z.string(),
+  schoolId: z.string(),
+  school: SchoolName,
+  title: z.string(),
+  type: EventType,
+  startsAt: Moment,
+  endsAt: Moment.nullable(),
+  venue: z.string().nullable(),
+  audience: z.string().nullable(),
+  bookingOpensAt: Moment.nullable(),
+  /** The school's own words, where they fix no day for booking to open. */
+  bookingOpensText: z.string().nullable(),
+  bookingClosesAt: Moment.nullable(),
+  bookingUrl: z.string().nullable(),
+  capacityStatus: CapacityStatus,
+  sourceUrl: z.string().nullable(),
+  sourceHash: z.string(),
+  checkedAt: Timestamp.nullable(),
+  updatedAt: Timestamp,
+  pref: EventSwitches,
+  /** The latest ones, newest first. */
   changes: z.array(EventChange),
 });
-export type EventDetail = z.infer<typeof EventDetail>;
+export type SchoolEvent = z.infer<typeof SchoolEvent>;
+
+/** Soonest first. Without a school, it holds the favourites' events and every saved one. */
+export const EventList = z.object({ events: z.array(SchoolEvent) });
+export type EventList = z.infer<typeof EventList>;
 
 /** The private address of the saved events as iCalendar. Null while there is none. */
 export const CalendarSubscription = z.object({ url: z.string().nullable() });

@@ -35,12 +35,15 @@ export const ListenSettings = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4700),
 });
 
+export const PushSettings = z.object({ PUSH_GATEWAY: z.string().default('relay') });
+
 export const ServeSettings = ServerSettings.extend({
   ...DatabaseSettings.shape,
   ...ListenSettings.shape,
+  ...PushSettings.shape,
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
-  PUSH_GATEWAY: z.string().optional(),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
 /** Checks the environment, and names every setting that is wrong. An empty one counts as not set. */
