@@ -1,0 +1,115 @@
+import { dayOf } from '@kayoeru/contract/time';
+import { type Db, onlyRow } from '@kayoeru/server/core/database';
+import { events } from '@kayoeru/server/domains/event/model';
+import { graduatingClasses, placementHistories, scoreHistories } from '@kayoeru/server/domains/history/model';
+import { interviews } from '@kayoeru/server/domains/interview/model';
+import { mapLayers } from '@kayoeru/server/domains/map/model';
+import { newsItems } from '@kayoeru/server/domains/news/model';
+import { profiles } from '@kayoeru/server/domains/profile/model';
+import { teachers } from '@kayoeru/server/domains/question/model';
+import { examSessions, schools } from '@kayoeru/server/domains/school/model';
+import { lineStops, lines, stations } from '@kayoeru/server/domains/station/model';
+import type { PgInsertValue, PgTable } from 'drizzle-orm/pg-core';
+import { chunk } from 'es-toolkit';
+import { eventsOf } from './events';
+import { placementsOf, scoreHistoryOf } from './histories';
+import { sampleInterviews } from './interviews';
+import { sampleLand } from './land';
+import { newsOf } from './news';
+import { SAMPLE_LINES, SAMPLE_STATIONS } from './rail';
+import { SAMPLE_SCHOOLS, schoolRowOf } from './schools';
+import { sittingsOf } from './sittings';
+import { SAMPLE_TEACHERS } from './teachers';
+
+interface SampleSetting {
+  now: Date;
+  /** The address of a school's site, ending in a slash. */
+  siteOf: (schoolId: string) => string;
+}
+
+/** Fills an empty database with the whole sample. */
+export async function loadSample(
+  db: Db,
+  { now = new Date(), siteOf = (id) => `https://${id}.example/` }: Partial<SampleSetting> = {},
+): Promise<void> {
+  await db.transaction(async (tx) => {
+    await loadSampleRail(tx);
+    await loadSampleSchools(tx, { now, siteOf });
+    await loadSampleTeachers(tx);
+  });
+}
+
+export async function loadSampleRail(db: Db): Promise<void> {
+  const stops = SAMPLE_LINES.flatMap((line) =>
+    line.stations.map((station, index) => ({ lineId: line.id, position: index + 1, stationId: station.id })),
+  );
+  await insertAll(db, stations, SAMPLE_STATIONS);
+  await insertAll(db, lines, SAMPLE_LINES);
+  await insertAll(db, lineStops, stops);
+  await insertAll(db, mapLayers, [{ kind: 'land', features: sampleLand() }]);
+}
+
+export async function loadSampleSchools(db: Db, setting: SampleSetting): Promise<void> {
+  const rows = SAMPLE_SCHOOLS.map((school) => ({ ...schoolRowOf(school), officialUrl: setting.siteOf(school.id) }));
+  await insertAll(db, schools, rows);
+  await loadSampleSeason(db, setting.now);
+  await insertAll(db, interviews, sampleInterviews(entryYearAt(setting.now) - 1, setting.now));
+  await loadSiteContents(db, setting);
+}
+
+/** Adds the sittings of the season under way and the six years before it, where they are not there yet. */
+export async function loadSampleSeason(db: Db, now: Date): Promise<void> {
+  const entryYear = entryYearAt(now);
+  const placements = SAMPLE_SCHOOLS.map((school) => placementsOf(school, entryYear - 1));
+  const sittings = SAMPLE_SCHOOLS.flatMap((school) => sittingsOf(school, entryYear));
+  const scores = SAMPLE_SCHOOLS.flatMap((school) => scoreHistoryOf(school, entryYear - 1));
+  const classes = placements.flatMap((rows) => rows.classes);
+  const passes = placements.flatMap((rows) => rows.passes);
+  await insertAll(db, examSessions, sittings);
+  await insertAll(db, scoreHistories, scores);
+  await insertAll(db, graduatingClasses, classes);
+  await insertAll(db, placementHistories, passes);
+}
+
+/** What the crawler would have gathered by now, had it been reading the schools' sites for some weeks. */
+async function loadSiteContents(db: Db, { now, siteOf }: SampleSetting): Promise<void> {
+  const listed = SAMPLE_SCHOOLS.flatMap(({ id: schoolId }) =>
+    eventsOf(schoolId, now).map(({ key, ...event }) => ({
+      ...event,
+      id: `${schoolId}-${key}`,
+      schoolId,
+      bookingUrl: `${siteOf(schoolId)}booking/${key}`,
+      checkedAt: now,
+    })),
+  );
+  const posted = SAMPLE_SCHOOLS.flatMap(({ id: schoolId }) =>
+    newsOf(schoolId, now).map(({ key, title, publishedAt, postedAt }) => ({
+      schoolId,
+      title,
+      publishedAt,
+      url: `${siteOf(schoolId)}news/${key}`,
+      fetchedAt: postedAt,
+    })),
+  );
+  await insertAll(db, events, listed);
+  await insertAll(db, newsItems, posted);
+}
+
+export async function loadSampleTeachers(db: Db): Promise<void> {
+  for (const { email, ...teacher } of SAMPLE_TEACHERS) {
+    const { id } = onlyRow(await db.insert(profiles).values({ email, role: 'teacher' }).returning());
+    await db.insert(teachers).values({ ...teacher, userId: id });
+  }
+}
+
+/** The year in whose April the children now preparing will start. A season runs from April to March. */
+function entryYearAt(now: Date): number {
+  const today = dayOf(now);
+  return Number(today.slice(0, 4)) + (today.slice(5) >= '04' ? 1 : 0);
+}
+
+const ROWS_PER_STATEMENT = 1000;
+
+async function insertAll<Table extends PgTable>(db: Db, table: Table, rows: PgInsertValue<Table>[]): Promise<void> {
+  for (const some of chunk(rows, ROWS_PER_STATEMENT)) await db.insert(table).values(some).onConflictDoNothing();
+}
