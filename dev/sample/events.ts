@@ -1,30 +1,24 @@
-import type { CapacityStatus, EventType } from '@kayoeru/contract/event';
+import type { CapacityStatus } from '@kayoeru/contract/event';
 import {
   type ClockTime,
   DAY_MS,
   type Day,
   HOUR_MS,
-  type Moment,
   type Timestamp,
   atTime,
   dayOf,
   shiftDay,
   toTimestamp,
 } from '@kayoeru/contract/time';
+import type { SiteEvent } from '../sites/content';
 import { type EventKind, REGULAR_EVENTS, SEASONAL_EVENTS } from './event-kinds';
 import { beatsOf, forMonthOf, inTurn } from './rhythm';
 
-export interface SampleEvent {
-  key: string;
-  title: string;
-  type: EventType;
-  startsAt: Timestamp;
-  endsAt: Timestamp;
+export interface SampleEvent extends SiteEvent {
   venue: string;
-  audience: string;
+  endsAt: Timestamp;
   bookingOpensAt: Timestamp;
-  bookingClosesAt: Moment;
-  capacityStatus: CapacityStatus;
+  bookingClosesAt: Day;
 }
 
 const BOOKING_RHYTHM = { featured: 6, others: 16 };
@@ -36,9 +30,8 @@ export function eventsOf(schoolId: string, now: Date): SampleEvent[] {
   const today = dayOf(now);
   const [from, to] = [shiftDay(today, -DAYS.listedAfterBooking), shiftDay(today, DAYS.announcedBeforeBooking)];
   return beatsOf(schoolId, BOOKING_RHYTHM, from, to)
-    .map(({ serial, day, inMonth }) => {
-      const kind =
-        inMonth === 0 && serial % 3 !== 0 ? forMonthOf(SEASONAL_EVENTS, day) : inTurn(REGULAR_EVENTS, serial);
+    .map(({ serial, day, isSeasonal }) => {
+      const kind = isSeasonal ? forMonthOf(SEASONAL_EVENTS, day) : inTurn(REGULAR_EVENTS, serial);
       const event = planEvent(String(serial), kind, atTime(day, inTurn(BOOKING_TIMES, serial + Number(day.slice(8)))));
       return { ...event, capacityStatus: seatsAt(event, now) };
     })
@@ -47,12 +40,11 @@ export function eventsOf(schoolId: string, now: Date): SampleEvent[] {
 
 /** An event of a kind, on its usual weekday about three weeks after booking opens. */
 export function planEvent(key: string, kind: EventKind, bookingOpens: Date): SampleEvent {
-  const [title, type, weekday, from, to, venue, audience] = kind;
+  const [title, weekday, from, to, venue, audience] = kind;
   const day = nextOpenDay(shiftDay(dayOf(bookingOpens), DAYS.leastFromBookingToEvent), weekday);
   return {
     key,
     title,
-    type,
     venue,
     audience,
     startsAt: toTimestamp(atTime(day, from)),

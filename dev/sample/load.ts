@@ -1,12 +1,12 @@
+import { seasonOf } from '@kayoeru/contract/exam';
 import { dayOf } from '@kayoeru/contract/time';
-import { type Db, onlyRow } from '@kayoeru/server/core/database';
+import type { Db } from '@kayoeru/server/core/database';
 import { events } from '@kayoeru/server/domains/event/model';
 import { graduatingClasses, placementHistories, scoreHistories } from '@kayoeru/server/domains/history/model';
 import { interviews } from '@kayoeru/server/domains/interview/model';
-import { mapLayers } from '@kayoeru/server/domains/map/model';
+import { saveMapLayer } from '@kayoeru/server/domains/map/layer-import';
 import { newsItems } from '@kayoeru/server/domains/news/model';
-import { profiles } from '@kayoeru/server/domains/profile/model';
-import { teachers } from '@kayoeru/server/domains/question/model';
+import { eventTypeOf } from '@kayoeru/server/domains/page/event-type';
 import { examSessions, schools } from '@kayoeru/server/domains/school/model';
 import { lineStops, lines, stations } from '@kayoeru/server/domains/station/model';
 import type { PgInsertValue, PgTable } from 'drizzle-orm/pg-core';
@@ -16,26 +16,18 @@ import { placementsOf, scoreHistoryOf } from './histories';
 import { sampleInterviews } from './interviews';
 import { sampleLand } from './land';
 import { newsOf } from './news';
+import { addSampleTeachers } from './people';
 import { SAMPLE_LINES, SAMPLE_STATIONS } from './rail';
 import { SAMPLE_SCHOOLS, schoolRowOf } from './schools';
+import { type SampleSetting, usualSetting } from './setting';
 import { sittingsOf } from './sittings';
-import { SAMPLE_TEACHERS } from './teachers';
-
-interface SampleSetting {
-  now: Date;
-  /** The address of a school's site, ending in a slash. */
-  siteOf: (schoolId: string) => string;
-}
 
 /** Fills an empty database with the whole sample. */
-export async function loadSample(
-  db: Db,
-  { now = new Date(), siteOf = (id) => `https://${id}.example/` }: Partial<SampleSetting> = {},
-): Promise<void> {
+export async function loadSample(db: Db, setting = usualSetting()): Promise<void> {
   await db.transaction(async (tx) => {
     await loadSampleRail(tx);
-    await loadSampleSchools(tx, { now, siteOf });
-    await loadSampleTeachers(tx);
+    await loadSampleSchools(tx, setting);
+    await addSampleTeachers(tx, setting);
   });
 }
 
@@ -46,20 +38,20 @@ export async function loadSampleRail(db: Db): Promise<void> {
   await insertAll(db, stations, SAMPLE_STATIONS);
   await insertAll(db, lines, SAMPLE_LINES);
   await insertAll(db, lineStops, stops);
-  await insertAll(db, mapLayers, [{ kind: 'land', features: sampleLand() }]);
+  await saveMapLayer(db, 'land', JSON.stringify(sampleLand()));
 }
 
 export async function loadSampleSchools(db: Db, setting: SampleSetting): Promise<void> {
   const rows = SAMPLE_SCHOOLS.map((school) => ({ ...schoolRowOf(school), officialUrl: setting.siteOf(school.id) }));
   await insertAll(db, schools, rows);
   await loadSampleSeason(db, setting.now);
-  await insertAll(db, interviews, sampleInterviews(entryYearAt(setting.now) - 1, setting.now));
+  await insertAll(db, interviews, sampleInterviews(seasonOf(dayOf(setting.now)) - 1, setting.now));
   await loadSiteContents(db, setting);
 }
 
 /** Adds the sittings of the season under way and the six years before it, where they are not there yet. */
 export async function loadSampleSeason(db: Db, now: Date): Promise<void> {
-  const entryYear = entryYearAt(now);
+  const entryYear = seasonOf(dayOf(now));
   const placements = SAMPLE_SCHOOLS.map((school) => placementsOf(school, entryYear - 1));
   const sittings = SAMPLE_SCHOOLS.flatMap((school) => sittingsOf(school, entryYear));
   const scores = SAMPLE_SCHOOLS.flatMap((school) => scoreHistoryOf(school, entryYear - 1));
@@ -78,6 +70,7 @@ async function loadSiteContents(db: Db, { now, siteOf }: SampleSetting): Promise
       ...event,
       id: `${schoolId}-${key}`,
       schoolId,
+      type: eventTypeOf(event.title),
       bookingUrl: `${siteOf(schoolId)}booking/${key}`,
       checkedAt: now,
     })),
@@ -93,19 +86,6 @@ async function loadSiteContents(db: Db, { now, siteOf }: SampleSetting): Promise
   );
   await insertAll(db, events, listed);
   await insertAll(db, newsItems, posted);
-}
-
-export async function loadSampleTeachers(db: Db): Promise<void> {
-  for (const { email, ...teacher } of SAMPLE_TEACHERS) {
-    const { id } = onlyRow(await db.insert(profiles).values({ email, role: 'teacher' }).returning());
-    await db.insert(teachers).values({ ...teacher, userId: id });
-  }
-}
-
-/** The year in whose April the children now preparing will start. A season runs from April to March. */
-function entryYearAt(now: Date): number {
-  const today = dayOf(now);
-  return Number(today.slice(0, 4)) + (today.slice(5) >= '04' ? 1 : 0);
 }
 
 const ROWS_PER_STATEMENT = 1000;

@@ -4,12 +4,12 @@ import { chanceFor } from './chance';
 import { FEATURED_SCHOOLS } from './featured-schools';
 
 /** One occurrence of something that a school does every so many days. */
-export interface Beat {
+interface Beat {
   /** The same whenever it is asked for, so it can serve as a key. */
   serial: number;
   day: Day;
-  /** How many came before it in its month. */
-  inMonth: number;
+  /** It takes its month's own topic, as at most one beat a month does. */
+  isSeasonal: boolean;
 }
 
 interface Rhythm {
@@ -28,7 +28,8 @@ export function beatsOf(schoolId: string, rhythm: Rhythm, from: Day, to: Day): B
 
   return range(Math.ceil(dayNumber(from) / period), Math.floor(dayNumber(to) / period) + 1).map((serial) => {
     const day = shiftDay(from, serial * period - dayNumber(from));
-    return { serial, day, inMonth: Math.floor((Number(day.slice(8)) - 1) / period) };
+    const sinceChosenDate = Number(day.slice(8)) - chanceFor(schoolId, day.slice(0, 7)).integer(1, 26);
+    return { serial, day, isSeasonal: sinceChosenDate >= 0 && sinceChosenDate < period };
   });
 }
 

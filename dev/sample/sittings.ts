@@ -14,7 +14,7 @@ interface Sitting {
   subjects: ExamSubject[];
 }
 
-const CAPITAL = ['02-01 am', '02-01 pm', '02-02 am', '02-02 pm', '02-03 am', '02-04 am', '02-05 am', '02-07 am'];
+const CAPITAL = ['02-01 am', '02-01 pm', '02-02 am', '02-02 pm', '02-03 am', '02-04 am', '02-05 am', '02-06 am'];
 
 /** The half-days on which each prefecture's private schools examine, earliest first. */
 const PRIVATE_HALF_DAYS: Record<Prefecture, string[]> = {
