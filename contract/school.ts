@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Commute, CommuteSummary, StationAccess } from './commute';
-import { ExamSession, ScoreScale } from './exam';
+import { ExamSession, ScoreScale, type Sex } from './exam';
 import { Place, Prefecture } from './geography';
 import { PassRateSum, PlacementRecord, ScoreRecord } from './history';
 import { RecordId } from './input';
@@ -13,6 +13,12 @@ export type SchoolType = z.infer<typeof SchoolType>;
 export const GENDERS = ['boys', 'girls', 'coed'] as const;
 export const Gender = z.enum(GENDERS);
 export type Gender = z.infer<typeof Gender>;
+
+/** Picks the sittings or figures that hold for a child. A single-sex school has one set, whoever looks at it. */
+export function appliesToChild(childSex: Sex | null, gender: Gender | null): (figure: { sex: Sex | null }) => boolean {
+  const takesAll = childSex === null || gender === 'boys' || gender === 'girls';
+  return ({ sex }) => takesAll || sex === null || sex === childSex;
+}
 
 /** Enough of a school to name it beside an event, a news item or an interview. */
 export const SchoolName = z.object({

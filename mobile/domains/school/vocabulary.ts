@@ -44,12 +44,17 @@ export const useSchoolWord = defineTexts({
   commute: { ja: '通学', en: 'Commute' },
   leaveHome: { ja: '家を出る', en: 'Leave home' },
   minutes: { ja: '{{count}}分', en: '{{count}} min' },
+  minutesUnit: { ja: '分', en: ' min' },
+  noRoute: { ja: '{{count}}分以内の経路はありません', en: 'No route within {{count}} minutes' },
   noTransfers: { ja: '乗換なし', en: 'No transfers' },
   transfers: { ja: '乗換{{count}}回', en: '{{count}} transfers', enOne: '1 transfer' },
   schools: { ja: '{{count}}校', en: '{{count}} schools', enOne: '1 school' },
   fromStation: { ja: '{{station}}から', en: 'From {{station}}' },
   year: { ja: '{{year}}年', en: '{{year}}' },
   returnee: { ja: '帰国生', en: 'Returnee' },
+  returneeExam: { ja: '帰国生入試', en: 'Returnee exam' },
+  passRate: { ja: '難関大合格率', en: 'Top-university pass rate' },
+  officialSite: { ja: '公式サイトを開く', en: 'Open the official site' },
   fictional: { ja: '架空の学校', en: 'Fictional' },
 });
 

@@ -1,9 +1,9 @@
-import type { SchoolQuery, SearchResults } from '@kayoeru/contract/search';
+import type { SchoolQuery } from '@kayoeru/contract/search';
 import type { Remote } from '@/core/network/api';
 import { defineRemembered, useRemembered } from '@/core/store/remembered';
 import { useProfile } from '../profile/hooks';
 import { LastSearch, resumeSearch } from './last-search';
-import { searchApi } from './repository';
+import { type AnsweredSearch, searchApi } from './repository';
 
 const lastSearch = defineRemembered('lastSearch', LastSearch.nullable(), null);
 
@@ -24,7 +24,7 @@ export function useSearchFilters(): SearchFilters {
 const FRESH_FOR_SECONDS = 10;
 
 /** The last results stay up while new ones load. If those fail, they go: they answer another search. */
-export function useSearchResults(query: SchoolQuery): Remote<SearchResults> {
+export function useSearchResults(query: SchoolQuery): Remote<AnsweredSearch> {
   const { data, currentData, error, isFetching, refetch } = searchApi.useSearchQuery(query, {
     refetchOnMountOrArgChange: FRESH_FOR_SECONDS,
   });

@@ -1,10 +1,14 @@
 import type { SchoolQuery, SearchResults } from '@kayoeru/contract/search';
 import { api } from '@/core/network/api';
 
+/** Results with the search that they answer, which is not the newest while that one loads. */
+export type AnsweredSearch = SearchResults & { query: SchoolQuery };
+
 export const searchApi = api.injectEndpoints({
   endpoints: (build) => ({
-    search: build.query<SearchResults, SchoolQuery>({
+    search: build.query<AnsweredSearch, SchoolQuery>({
       query: (query) => ({ url: '/schools', params: toParams(query) }),
+      transformResponse: (results: SearchResults, _, query) => ({ ...results, query }),
       providesTags: ['Viewpoint'],
     }),
   }),

@@ -1,7 +1,7 @@
 import type { CommuteSummary } from '@kayoeru/contract/commute';
 import { type ExamSession, type ExamSubject, type ScoreScale, type Sex, seasonOf } from '@kayoeru/contract/exam';
 import type { ScoreRecord } from '@kayoeru/contract/history';
-import type { Rating, SchoolSummary } from '@kayoeru/contract/school';
+import { type Rating, type SchoolSummary, appliesToChild } from '@kayoeru/contract/school';
 import type { ExamDateChoice } from '@kayoeru/contract/search';
 import type { Day } from '@kayoeru/contract/time';
 import { sortBy } from 'es-toolkit';
@@ -32,9 +32,7 @@ export interface Prospect {
 }
 
 export function prospectOf(school: School, { scale, sex, returnee }: Applicant, season: number | null): Prospect {
-  // A single-sex school has one set of figures, whoever looks at it.
-  const takesAll = sex === null || school.gender === 'boys' || school.gender === 'girls';
-  const isForChild = (figure: { sex: Sex | null }): boolean => takesAll || figure.sex === null || figure.sex === sex;
+  const isForChild = appliesToChild(sex, school.gender);
   const isCurrent = ({ date }: ExamSession): boolean => seasonOf(date) === season;
 
   const open = school.examSessions.filter((sitting) => isForChild(sitting) && (returnee || !sitting.returnee));

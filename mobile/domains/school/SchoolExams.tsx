@@ -1,0 +1,74 @@
+import { type ExamSession, SCORE_SCALES, seasonOf } from '@kayoeru/contract/exam';
+import { type SchoolDetail, appliesToChild } from '@kayoeru/contract/school';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import type { ReactNode } from 'react';
+import { Badge, Card, Column, FigureStrip, Prompt, Row, Section, Text } from '@/components';
+import { NO_FIGURE, useFormats } from '@/core/text/format';
+import { defineTexts } from '@/core/text/texts';
+import { useOpenLink } from '../browser/links';
+import { useProfile } from '../profile/hooks';
+import { useGenderName, useScaleName, useSchoolWord, useSlotName, useSubjectsName } from './vocabulary';
+
+/** The sittings that the child could take, by date. */
+export function SchoolExams({ school }: { school: SchoolDetail }): ReactNode {
+  const t = useText();
+  const word = useSchoolWord();
+  const openLink = useOpenLink();
+  const { childSex } = useProfile();
+  const sittings = school.examSessions.filter(appliesToChild(childSex, school.gender));
+  const [first] = sittings;
+  const site = school.officialUrl;
+
+  if (!first) {
+    const action = site ? { label: word('officialSite'), onPress: () => openLink(site) } : undefined;
+    return <Prompt icon={PencilLine} title={t('none')} message={t('check')} action={action} />;
+  }
+  return (
+    <Section title={t('season', { year: seasonOf(first.date) })}>
+      <Column role="list" gap="sm">
+        {sittings.map((sitting) => (
+          <SittingCard key={sitting.id} sitting={sitting} />
+        ))}
+      </Column>
+      <Text variant="caption" tone="muted">
+        {t('check')}
+      </Text>
+    </Section>
+  );
+}
+
+function SittingCard({ sitting }: { sitting: ExamSession }): ReactNode {
+  const word = useSchoolWord();
+  const slotName = useSlotName();
+  const sexName = useGenderName();
+  const scaleName = useScaleName();
+  const subjectsName = useSubjectsName();
+  const { day, facts } = useFormats();
+  const { date, slot, sex, returnee, label, subjects, scores } = sitting;
+  const figures = SCORE_SCALES.map((scale) => ({ label: scaleName(scale), value: String(scores[scale] ?? NO_FIGURE) }));
+  return (
+    <Card role="listitem" padding="md" gap="sm">
+      <Column>
+        <Row wrap>
+          <Text variant="heading">{day(date)}</Text>
+          {slot && <Badge label={slotName(slot)} tint={slot === 'am' ? 'blue' : 'amber'} />}
+          {sex && <Badge label={sexName(sex)} />}
+          {returnee && <Badge label={word('returnee')} tint="violet" />}
+        </Row>
+        <Text variant="small" tone="muted">
+          {facts(label, subjects.map((subject) => subjectsName(subject)).join(' / '))}
+        </Text>
+      </Column>
+      {Object.keys(scores).length > 0 && <FigureStrip figures={figures} />}
+    </Card>
+  );
+}
+
+const useText = defineTexts({
+  season: { ja: '{{year}}年度入試', en: 'Exams for entry in {{year}}' },
+  none: { ja: '入試日程はまだ登録されていません', en: 'No exam dates are listed yet' },
+  check: {
+    ja: '最新の日程と科目は、学校の募集要項でご確認ください。',
+    en: 'The school’s admission guide has the latest dates and subjects.',
+  },
+});

@@ -1,0 +1,6 @@
+import type { SearchFilters } from '../hooks';
+
+export interface FieldProps extends SearchFilters {
+  /** The filter's name, which also heads the field. */
+  name: string;
+}
