@@ -1,0 +1,57 @@
+import type { Question, Teacher } from '@kayoeru/contract/question';
+import { toTimestamp } from '@kayoeru/contract/time';
+import { type SQL, and, asc, desc, eq, sql } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
+import type { Db } from '../../core/database';
+import { profiles } from '../profile/model';
+import { questions, teachers } from './model';
+
+const teacherName = { id: teachers.id, alias: teachers.alias, subjects: teachers.subjects };
+const remaining = sql<number>`greatest(${teachers.capacity} - ${teachers.openCount}, 0)`;
+
+/** Teachers who still have a teacher's account. Those with room come first. */
+export function readTeachers(db: Db, filter?: SQL): Promise<Teacher[]> {
+  return db
+    .select({ ...teacherName, capacity: teachers.capacity, openCount: teachers.openCount, remaining })
+    .from(teachers)
+    .innerJoin(profiles, and(eq(profiles.id, teachers.userId), eq(profiles.role, 'teacher')))
+    .where(filter)
+    .orderBy(sql`${remaining} = 0`, asc(teachers.alias), asc(teachers.id));
+}
+
+/** Makes others who would take or free one of the teacher's places wait until the transaction ends. */
+export async function lockTeacher(tx: Db, teacherId: string): Promise<void> {
+  await tx.select({ id: teachers.id }).from(teachers).where(eq(teachers.id, teacherId)).for('no key update');
+}
+
+export async function writeCapacity(db: Db, userId: string, capacity: number): Promise<void> {
+  await db.update(teachers).set({ capacity }).where(eq(teachers.userId, userId));
+}
+
+/** Newest first. */
+export async function readQuestions(db: Db, ...filters: [SQL, ...SQL[]]): Promise<Question[]> {
+  const rows = await db
+    .select({ question: questions, teacher: teacherName })
+    .from(questions)
+    .innerJoin(teachers, eq(teachers.id, questions.teacherId))
+    .where(and(...filters))
+    .orderBy(desc(questions.createdAt), asc(questions.id));
+  return rows.map(({ question, teacher }) => ({
+    ...omit(question, ['userId']),
+    teacher,
+    createdAt: toTimestamp(question.createdAt),
+    answeredAt: question.answeredAt && toTimestamp(question.answeredAt),
+  }));
+}
+
+type Outcome = { status: 'withdrawn' } | { status: 'answered'; answer: string; answeredAt: Date };
+
+/** Gives the asker's id if the question was still open. Of two who close it at once, one finds it so. */
+export async function closeQuestion(db: Db, id: string, owner: SQL, outcome: Outcome): Promise<string | undefined> {
+  const [closed] = await db
+    .update(questions)
+    .set(outcome)
+    .where(and(eq(questions.id, id), owner, eq(questions.status, 'open')))
+    .returning();
+  return closed?.userId;
+}
