@@ -12,6 +12,11 @@ export const profileApi = api.injectEndpoints({
     changeViewpoint: build.mutation<Profile, Viewpoint>({
       query: (data) => ({ url: '/profile', method: 'PUT', data }),
       invalidatesTags: (profile) => (profile ? ['Profile', 'Viewpoint'] : []),
+      // The new value is on show by the time its form closes.
+      onQueryStarted: async (_, { dispatch, queryFulfilled }): Promise<void> => {
+        const reply = await queryFulfilled.catch(() => null);
+        if (reply) dispatch(profileApi.util.updateQueryData('profile', undefined, () => reply.data));
+      },
     }),
   }),
 });

@@ -6,6 +6,8 @@ import { openAppStore } from '@/core/store/instance';
 import { selectIsRestored } from '@/core/store/runtime';
 import { selectToken } from '@/core/store/session';
 import { useTypeface } from '@/core/theme/fonts';
+import { useNoteWantedPage } from '../auth/wanted-page';
+import { LanguageFollower } from '../profile/language';
 import { Providers } from './Providers';
 import { useStackOptions } from './stack-options';
 
@@ -24,19 +26,21 @@ function RootStack(): ReactNode {
   const isSignedIn = useAppSelector(selectToken) !== null;
   const hasTypeface = useTypeface();
   const isReady = useAppSelector(selectIsRestored) && hasTypeface;
+  useNoteWantedPage();
   useEffect(() => {
     if (isReady) hide();
   }, [isReady]);
 
   if (!isReady) return null;
   return (
-    <Stack screenOptions={options}>
-      <Stack.Protected guard={isSignedIn}>
-        <Stack.Screen name="(main)" />
-      </Stack.Protected>
-      <Stack.Protected guard={!isSignedIn}>
+    <>
+      <Stack screenOptions={options}>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="(main)" />
+        </Stack.Protected>
         <Stack.Screen name="sign-in" />
-      </Stack.Protected>
-    </Stack>
+      </Stack>
+      {isSignedIn && <LanguageFollower />}
+    </>
   );
 }

@@ -1,0 +1,7 @@
+export const EMAIL_KEYBOARD = {
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  placeholder: 'name@example.com',
+} as const;
