@@ -147,6 +147,11 @@ CREATE TABLE "score_histories" (
 	CONSTRAINT "score_histories_score" CHECK ("score_histories"."score" between 1 and 100)
 );
 --> statement-breakpoint
+CREATE TABLE "imported_values" (
+	"cell" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "interviews" (
 	"id" text PRIMARY KEY DEFAULT gen_random_uuid()::text NOT NULL,
 	"school_id" text NOT NULL,

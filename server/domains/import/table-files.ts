@@ -1,0 +1,86 @@
+import { type DataFile, readDataFile } from './files';
+import type { Findings } from './findings';
+import { LIMITS, refuseBeyond } from './limits';
+import type { TableSheet } from './sheet/entries';
+import { findHeader } from './sheet/header';
+import { columnCalled, layOut } from './sheet/layout';
+import type { Sheet } from './sheet/sheet';
+import { readTextFile } from './sheet/text-file';
+import { TABLES, TABLE_NAMES, type TableName, tableCalled, tableMentionedIn } from './tables';
+
+export interface TableChoices {
+  /** The table of files whose names do not say. */
+  as?: TableName;
+  /** Texts for columns that a file lacks, by any of their headings. */
+  set?: Record<string, string>;
+}
+
+type Report = Record<'problems' | 'notes', Findings>;
+
+const UNNAMED = `Its name does not say which table it holds. Rename it, or use --as with one of ${TABLE_NAMES.join(', ')}.`;
+
+/** Opens the files that hold tables, and finds each sheet's table and columns. */
+export async function openTables(
+  files: readonly DataFile[],
+  choices: TableChoices,
+  report: Report,
+): Promise<TableSheet[]> {
+  const found: TableSheet[] = [];
+  for (const file of files.filter(({ format }) => format === 'text' || format === 'workbook')) {
+    found.push(...((await report.problems.attempt(file.path, () => openFile(file, choices, report))) ?? []));
+  }
+  for (const heading of Object.keys(choices.set ?? {})) {
+    if (found.length === 0 || found.some(({ table, layout }) => layout.set.has(columnCalled(table, heading) ?? '')))
+      continue;
+    const isKnown = found.some(({ table }) => columnCalled(table, heading));
+    report.problems.add(
+      { file: `--set ${heading}` },
+      isKnown ? 'No file lacks this column.' : 'These tables have no such column.',
+    );
+  }
+  for (const { file, layout } of found) for (const fault of layout.faults) report.problems.add({ file }, fault);
+  return found.filter(({ layout }) => layout.faults.length === 0);
+}
+
+async function openFile(file: DataFile, { as, set = {} }: TableChoices, { notes }: Report): Promise<TableSheet[]> {
+  const ofFile = (file.isNamed ? as : undefined) ?? tableMentionedIn(file.name) ?? as;
+  const sheets = ofFile || file.format === 'workbook' ? await readSheets(file) : [];
+  const placed = sheets.map((sheet) => {
+    const ofSheet = sheets.length > 1 ? tableCalled(sheet.name) : undefined;
+    const name = ofSheet ?? ofFile ?? tableMentionedIn(sheet.name);
+    const table = name && TABLES[name];
+    const label = sheets.length > 1 ? `${file.path} [${sheet.name}]` : file.path;
+    return { file: label, sheet, table, header: table && findHeader(sheet.rows, table) };
+  });
+
+  if (!ofFile && !placed.some(({ table }) => table)) {
+    if (file.isNamed) throw new Error(UNNAMED);
+    notes.add({ file: file.path }, `Skipped. ${UNNAMED}`);
+    return [];
+  }
+  if (!placed.some(({ header }) => header)) {
+    const columns = Object.values(placed.find(({ table }) => table)?.table?.columns ?? {});
+    if (columns.length === 0) throw new Error('It is empty.');
+    throw new Error(
+      `No row near its top names any of the columns ${columns.map(({ headings }) => headings[0]).join(', ')}.`,
+    );
+  }
+  return placed.flatMap(({ table, header, ...rest }) => {
+    if (table && header) return { ...rest, table, header, layout: layOut(table, header, rest.sheet.name, set) };
+    notes.add({ file: rest.file }, 'Skipped, since neither its name nor its header is that of a table.');
+    return [];
+  });
+}
+
+/** Those that have anything in them. */
+async function readSheets(file: DataFile): Promise<Sheet[]> {
+  const bytes = await readDataFile(file);
+  // Most imports have no workbook, and need not wait for its reader to load.
+  const sheets =
+    file.format === 'text' ? [readTextFile(bytes)] : await (await import('./sheet/workbook')).readWorkbook(bytes);
+  for (const { rows } of sheets) {
+    refuseBeyond(LIMITS.rows, rows.length, 'rows');
+    for (const row of rows) refuseBeyond(LIMITS.columns, row.findLastIndex(Boolean) + 1, 'columns');
+  }
+  return sheets.filter(({ rows }) => rows.some((row) => row.some(Boolean)));
+}

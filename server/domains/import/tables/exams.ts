@@ -1,0 +1,75 @@
+import type { ExamSlot } from '@kayoeru/contract/exam';
+import { type Day, dayOf } from '@kayoeru/contract/time';
+import { type ExamSessionRow, examSessions } from '../../school/model';
+import { merge } from '../merge';
+import { placeOf } from '../pairing';
+import { type Entry, column, defineTable } from '../table';
+import { period, year } from '../values/dates';
+import type { Kind } from '../values/kind';
+import { deviationScore } from '../values/numbers';
+import { phrase } from '../values/text';
+import { examSlot, examSubjects, scale, sex, yesOrNo } from '../values/words';
+import { SCALE_HEADINGS, SCHOOL_COLUMNS, SCORE_HEADINGS, SEX_HEADINGS, YEAR_HEADINGS } from './common';
+
+/** The year in whose April those who sit an exam on this day enter the school. */
+function yearOfEntry(day: Day): number {
+  return Number(day.slice(0, 4)) + (day.slice(5) >= '04' ? 1 : 0);
+}
+
+const periodInSeason = period(({ today, beside, note }) => {
+  const stated = year.read(beside('year'));
+  const entry = stated ?? yearOfEntry(today);
+  if (!stated)
+    note(`A date with no year and no weekday is taken to be for entry in ${entry}. For another, use --set year=YEAR.`);
+  return `${entry - 1}-10-01`;
+});
+
+/** A date, which may carry its slot: 2月1日(月)午後. */
+const sitting: Kind<{ day: Day; slot: ExamSlot | undefined }> = {
+  expected: 'one day',
+  read: (text, surroundings) => {
+    const { start, end } = periodInSeason.read(text, surroundings) ?? {};
+    if (!start || (end && dayOf(end) !== dayOf(start))) return undefined;
+    return { day: dayOf(start), slot: examSlot.read(/午[前後]|[ap]m/i.exec(text.normalize('NFKC'))?.[0] ?? '') };
+  },
+};
+
+const RETURNEES_ONLY = /^(?!.*一般).*帰国/;
+
+export const examsTable = defineTable({
+  titles: '入試 試験 入試日程 試験日程 入試要項 募集要項 exam_sessions',
+  columns: {
+    ...SCHOOL_COLUMNS,
+    year: column(year, YEAR_HEADINGS),
+    date: column(sitting, 'date 試験日 入試日 入試日程 試験日程 実施日 日程 日付'),
+    label: column(phrase, 'label 入試名 試験名 入試名称 入試回 試験回 回次 回 名称 入試区分 試験区分'),
+    slot: column(examSlot, 'slot 午前午後 時間帯 AM/PM'),
+    sex: column(sex, `${SEX_HEADINGS} 対象`),
+    returnee: column(yesOrNo, 'returnee 帰国生 帰国生入試 帰国 帰国子女'),
+    subjects: column(examSubjects, 'subjects 科目 試験科目 入試科目 受験科目 教科'),
+    scale: column(scale, SCALE_HEADINGS),
+    score: column(deviationScore, SCORE_HEADINGS),
+  },
+  needs: [['schoolId'], ['date', 'label']],
+  across: { by: { scale: scale.read }, figures: ['score'], isOptional: true },
+  async plan(entries, plan) {
+    const sittings = entries.map(({ date, ...entry }) => {
+      const row: Entry<ExamSessionRow> = date ? { ...entry, date: date.day } : entry;
+      if (date?.slot) row.slot ??= date.slot;
+      if (RETURNEES_ONLY.test(entry.label ?? '')) row.returnee ??= true;
+      if (entry.scale) row[entry.scale] = entry.score;
+      else if (entry.score)
+        plan.problems.add(
+          placeOf(entry.origin, 'score'),
+          'It has no scale. Add a column scale, or use --set scale=VALUE.',
+        );
+      return row;
+    });
+    await merge(plan, examSessions, sittings, {
+      key: ['schoolId', 'date', 'label', 'slot', 'sex'],
+      likenesses: [
+        { of: (row) => [row.schoolId, row.date && yearOfEntry(row.date), row.label, row.sex, Boolean(row.returnee)] },
+      ],
+    });
+  },
+});

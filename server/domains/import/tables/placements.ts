@@ -1,0 +1,73 @@
+import { PLACEMENT_CATEGORIES } from '@kayoeru/contract/history';
+import { memoize } from 'es-toolkit';
+import { graduatingClasses, placementHistories } from '../../history/model';
+import { standardUniversityName } from '../../history/universities';
+import { merge } from '../merge';
+import { placeOf } from '../pairing';
+import { isTotal } from '../sheet/body';
+import { column, defineTable } from '../table';
+import { year } from '../values/dates';
+import type { PlainKind } from '../values/kind';
+import { wholeNumber } from '../values/numbers';
+import { phrase } from '../values/text';
+import { SCHOOL_COLUMNS, YEAR_HEADINGS } from './common';
+
+const university: PlainKind<string> = {
+  expected: phrase.expected,
+  read: memoize((text: string) => phrase.read(text) && standardUniversityName(phrase.read(text) ?? text)),
+};
+
+/** Kept as written, unless only its width sets it apart from a standard one. */
+const category: PlainKind<string> = {
+  expected: phrase.expected,
+  read: (text) => PLACEMENT_CATEGORIES.find((name) => name === text.normalize('NFKC')) ?? phrase.read(text),
+};
+
+const GROUP = new RegExp(
+  `^(?:${PLACEMENT_CATEGORIES.join('|')}|東京一工|早慶|早慶上智|MARCH|日東駒専|関関同立|` +
+    '(?:難関)?(?:国公立|国立|公立|私立|海外|旧帝)(?:大学?)?(?:医学部)?|医学部|難関大学?)$',
+);
+
+function categoryInHeading(text: string): string | undefined {
+  return GROUP.test(text) ? text : undefined;
+}
+
+function universityInHeading(text: string): string | undefined {
+  const name = /^\p{L}+$/u.test(text) ? standardUniversityName(text) : '';
+  return /.大学?$/.test(name) ? name : undefined;
+}
+
+const graduates = column(wholeNumber(10_000, '人', '名'), 'graduates 卒業生数 卒業者数 卒業生 卒業者 卒業人数');
+
+export const placementsTable = defineTable({
+  titles: '合格実績 進学実績 大学合格実績 合格者数 進路 placement_history placement_histories',
+  columns: {
+    ...SCHOOL_COLUMNS,
+    year: column(year, `${YEAR_HEADINGS} 卒業年 卒業年度`),
+    category: column(category, 'category 区分 分類 カテゴリ カテゴリー 大学群 大学区分 グループ'),
+    university: column(university, 'university 大学名 大学 合格大学'),
+    count: column(wholeNumber(100_000, '人', '名', '件'), 'count 合格者数 合格者 合格数 合格 人数 passes'),
+    graduates,
+  },
+  needs: [['schoolId'], ['year']],
+  across: {
+    by: { year: year.read, category: categoryInHeading, university: universityInHeading },
+    figures: ['count', 'graduates'],
+  },
+  async plan(entries, plan) {
+    const rows = entries.map((entry) => {
+      const label = entry.university ?? entry.category ?? '';
+      const row = { category: null, university: null, ...entry };
+      // With years across the columns, the graduates and the total are rows among the universities.
+      if (graduates.headings.includes(label)) return { ...row, count: undefined, graduates: entry.count };
+      if (label && !isTotal(label)) return row;
+      if (!label && entry.count) plan.problems.add(placeOf(entry.origin, 'count'), 'It has no category or university.');
+      return { ...row, count: undefined };
+    });
+    await merge(plan, placementHistories, rows, {
+      key: ['schoolId', 'year', 'category', 'university'],
+      figure: 'count',
+    });
+    await merge(plan, graduatingClasses, rows, { key: ['schoolId', 'year'], figure: 'graduates' });
+  },
+});
