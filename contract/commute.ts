@@ -8,6 +8,10 @@ export const LONGEST_COMMUTE = COMMUTE_LIMIT.max + BAND_MINUTES;
 export const MOST_TRANSFERS = 3;
 export const MINUTES_TO_STATION = 5;
 
+export const WALKING_METRES_A_MINUTE = 80;
+/** How much longer the way by road is than the crow's. */
+export const DETOUR = 1.25;
+
 export const ACCESS_MODES = ['walk', 'bus'] as const;
 export const AccessMode = z.enum(ACCESS_MODES);
 export type AccessMode = z.infer<typeof AccessMode>;

@@ -40,7 +40,7 @@ CREATE TABLE "access_routes" (
 --> statement-breakpoint
 CREATE TABLE "timetable_feeds" (
 	"name" text PRIMARY KEY NOT NULL,
-	"content" "bytea" NOT NULL,
+	"content" json NOT NULL,
 	"imported_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint

@@ -1,8 +1,9 @@
 import { ACCESS_MODES } from '@kayoeru/contract/commute';
-import { check, integer, pgEnum, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import { bytes, instant, isBetween } from '../../core/columns';
+import { check, integer, json, pgEnum, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { instant, isBetween } from '../../core/columns';
 import { schoolReference } from '../school/model';
 import { stations } from '../station/model';
+import type { Feed } from './gtfs/feed';
 
 export const accessMode = pgEnum('access_mode', ACCESS_MODES);
 
@@ -23,8 +24,9 @@ export const accessRoutes = pgTable(
   ],
 );
 
+/** Feeds are parsed when they are imported, so that a server never waits for that. */
 export const timetableFeeds = pgTable('timetable_feeds', {
   name: text().primaryKey(),
-  content: bytes().notNull(),
+  content: json().$type<Feed>().notNull(),
   importedAt: instant().notNull().defaultNow(),
 });

@@ -1,0 +1,50 @@
+import type { StationAccess } from '@kayoeru/contract/commute';
+import type { ClockTime } from '@kayoeru/contract/time';
+import type { NamedPlace, Platform } from './network';
+import { busMinutes, walkMinutes } from './pace';
+import type { Vicinity } from './vicinity';
+
+export interface Gate extends NamedPlace {
+  isApproximate: boolean;
+  classStart: ClockTime | null;
+  /** The operator's own ways to it. */
+  access: Pick<StationAccess, 'stationId' | 'mode' | 'minutes'>[];
+}
+
+/** The last part of a commute: to the gate from any of some platforms, or from their station if it is home. */
+export interface WayToGate extends Pick<StationAccess, 'mode' | 'minutes' | 'estimated'> {
+  stationId: string | null;
+  platforms: readonly number[];
+}
+
+const LONGEST_WALK_METRES = 1600;
+const EASY_WALK_METRES = 960;
+const BUS_CHOICE_METRES = 1500;
+
+/** Quickest first. */
+export function waysTo(
+  gate: Gate,
+  platforms: Vicinity<Platform>,
+  platformsAt: ReadonlyMap<string, number[]>,
+): WayToGate[] {
+  const given = gate.access.map((way) => ({
+    ...way,
+    estimated: false,
+    platforms: platformsAt.get(way.stationId) ?? [],
+  }));
+  return (given.length > 0 ? given : measuredWays(gate, platforms)).sort((a, b) => a.minutes - b.minutes);
+}
+
+function measuredWays(gate: Gate, platforms: Vicinity<Platform>): WayToGate[] {
+  const nearest = platforms.nearest(gate)?.metres ?? 0;
+  // Beyond an easy walk the bus is always the quicker, so the walks need no listing beside it.
+  const isByBus = nearest > EASY_WALK_METRES;
+  const reach = isByBus ? nearest + BUS_CHOICE_METRES : LONGEST_WALK_METRES;
+  return platforms.within(gate, reach).map(({ item, index, metres }) => ({
+    stationId: item.stationId,
+    mode: isByBus ? 'bus' : 'walk',
+    minutes: isByBus ? busMinutes(metres) : walkMinutes(metres),
+    estimated: isByBus || gate.isApproximate,
+    platforms: [index],
+  }));
+}
