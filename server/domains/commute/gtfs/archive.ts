@@ -86,7 +86,7 @@ function readRows<Row>(file: string, bytes: Uint8Array, schema: z.ZodType<Row>):
   return rows;
 }
 
-function forEachRecord(file: string, bytes: Uint8Array, visit: (cells: string[], line: number) => void): void {
+function forEachRecord(file: string, bytes: Uint8Array, visit: (cells: string[], line: number) => undefined): void {
   try {
     parse(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), {
       bom: true,
@@ -95,7 +95,7 @@ function forEachRecord(file: string, bytes: Uint8Array, visit: (cells: string[],
       skip_records_with_empty_values: true,
       relax_column_count: true,
       relax_quotes: true,
-      on_record: (cells, { lines }) => void visit(cells, lines),
+      on_record: (cells, { lines }) => visit(cells, lines),
     });
   } catch (cause) {
     throw cause instanceof CsvError ? new Error(`${file} is not CSV: ${cause.message}.`) : cause;

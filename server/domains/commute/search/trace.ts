@@ -1,13 +1,5 @@
 import sortedIndex from 'es-toolkit/compat/sortedIndex';
-import {
-  type Network,
-  type Trip,
-  arrivalAt,
-  canAlightAt,
-  canBoardAt,
-  departureAt,
-  lastCallOf,
-} from '../network/network';
+import { type Network, arrivalAt, canAlightAt, canBoardAt, departureAt, lastCallOf } from '../network/network';
 import { type Approach, type Destination, type Home, type Journey, type Ride, commuteMinutes } from './journey';
 import { leadTime } from './sweep';
 import type { DepartureBoard } from './timetable';
