@@ -19,6 +19,7 @@ export async function buildWebApp(): Promise<void> {
   await mkdir(FOLDER, { recursive: true });
   exportApp(['web'], FOLDER);
   await addTypeface();
+  await addServiceWorker(fingerprint);
   await precompress();
   await writeFile(FINGERPRINT_FILE, fingerprint);
 }
@@ -35,6 +36,19 @@ async function addTypeface(): Promise<void> {
     minify: true,
     // Every browser that runs the app reads WOFF2.
     loader: { '.woff2': 'file', '.woff': 'empty' },
+  });
+}
+
+async function addServiceWorker(revision: string): Promise<void> {
+  const named = await glob(['index.html', 'favicon.ico', 'fonts/*.css'], { cwd: FOLDER });
+  const hashed = await glob(['_expo/**', 'assets/assets/**'], { cwd: FOLDER });
+  const files = [...named.map((url) => ({ url, revision })), ...hashed.map((url) => ({ url, revision: null }))];
+  await build({
+    entryPoints: ['mobile/core/offline/service-worker.ts'],
+    outdir: FOLDER,
+    bundle: true,
+    minify: true,
+    define: { APP_FILES: JSON.stringify(files) },
   });
 }
 

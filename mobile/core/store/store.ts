@@ -3,6 +3,7 @@ import { configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/tool
 import { type Driver, REMEMBER_REHYDRATED, rememberEnhancer, rememberReducer } from 'redux-remember';
 import { api } from '../network/api';
 import { watchConnection } from '../network/connection';
+import { keepAppOffline } from '../offline/keep-app';
 import { sendEditsWhenPossible } from '../offline/outbox-sender';
 import { keepRepliesOffline } from '../offline/reply-cache';
 import { restored } from './runtime';
@@ -34,8 +35,9 @@ export function createAppStore(): { store: AppStore; whenRestored: Promise<void>
       standard({ immutableCheck: false, serializableCheck: false })
         .prepend(listeners.middleware)
         .concat(api.middleware),
+    // Outermost, so that the middleware hears when the slices are back.
     enhancers: (standard) =>
-      standard().concat(
+      standard().prepend(
         rememberEnhancer(driver, STORED_SLICES, { prefix: 'kayoeru.1.', unserialize: (read: unknown) => read }),
       ),
   });
@@ -50,6 +52,7 @@ export function createAppStore(): { store: AppStore; whenRestored: Promise<void>
   async function restore(): Promise<void> {
     await whenRehydrated;
     await keepRepliesOffline(store);
+    keepAppOffline();
     watchConnection(store);
     sendEditsWhenPossible(store);
     store.dispatch(restored());
