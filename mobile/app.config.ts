@@ -3,19 +3,39 @@ import type { ExpoConfig } from 'expo/config';
 const BLUE = '#1D61E7';
 const APP_ID = 'jp.kayoeru.app';
 
+const server = new URL(process.env.EXPO_PUBLIC_API_URL || 'http://localhost');
+// Phones open a sign-in link in the app only if it comes from an HTTPS host that vouches for the app.
+const linkHosts = server.protocol === 'https:' ? [server.hostname] : [];
+
 const config: ExpoConfig = {
   name: 'Kayoeru',
   slug: 'kayoeru',
   version: '1.0.0',
-  scheme: 'kayoeru',
+  // Google's sign-in returns to a scheme that is the app's id.
+  scheme: ['kayoeru', APP_ID],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   locales: { ja: './assets/locales/ja.json' },
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: { CFBundleAllowMixedLocalizations: true } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
   android: {
     package: APP_ID,
     // The device holds a session token, which must not travel in a backup.
     allowBackup: false,
+    // Without it Android may show a booking reminder many minutes late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, path: '/sign-in' },
+    })),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -27,6 +47,25 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
+    'expo-web-browser',
+    'expo-background-task',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BLUE }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Your location suggests the nearest station. It never leaves this device.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        iosGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY_IOS,
+        androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY_ANDROID,
+      },
+    ],
     ['expo-localization', { supportedLocales: ['ja', 'en'] }],
     [
       'expo-splash-screen',
