@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import createRelay from '@kayoeru/push-relay/server';
 import { assembleServer } from '@kayoeru/server/assemble';
 import type { ServerParts } from '@kayoeru/server/core/context';
 import { onlyRow } from '@kayoeru/server/core/database';
@@ -8,6 +9,7 @@ import { createSmtpMailer } from '@kayoeru/server/core/mailer';
 import { ServerSettings, readSettings } from '@kayoeru/server/core/settings';
 import { startSession } from '@kayoeru/server/domains/auth/session';
 import { profiles } from '@kayoeru/server/domains/profile/model';
+import { startJobs } from '@kayoeru/server/jobs';
 import getPort from 'get-port';
 import { openEmbeddedDatabase } from '../stand-ins/embedded-database';
 import { openMailbox } from '../stand-ins/mailbox';
@@ -34,7 +36,7 @@ export async function startTestServer({ environment, ...parts }: TestServerOptio
     clock,
     mailer: createSmtpMailer(mailbox.url, 'Kayoeru <hello@kayoeru.test>'),
     googleVerifier: createGoogleVerifier([]),
-    pushGateway: { send: () => Promise.resolve() },
+    pushGateway: createRelay(database),
     settings: readSettings(ServerSettings, {
       PUBLIC_URL: url,
       CRAWL: 'off',
@@ -45,6 +47,7 @@ export async function startTestServer({ environment, ...parts }: TestServerOptio
     ...parts,
   });
   await app.listen({ host: '127.0.0.1', port });
+  let jobs: ReturnType<typeof startJobs> | undefined;
 
   return {
     url,
@@ -55,13 +58,18 @@ export async function startTestServer({ environment, ...parts }: TestServerOptio
     mailbox,
     stranger: apiClient(url),
     /** A new user who is signed in, with a client for the API. */
-    async signIn(profile: Partial<typeof profiles.$inferInsert> = {}) {
+    signIn: async (profile: Partial<typeof profiles.$inferInsert> = {}) => {
       const values = { email: `${randomUUID()}@kayoeru.test`, language: 'en' as const, ...profile };
       const { id, email } = onlyRow(await context.db.insert(profiles).values(values).returning());
       const token = await startSession(context, id);
       return { id, email, token, ...apiClient(url, token) };
     },
+    /** Runs all that is due on the clock. From the first call on, the jobs also run by themselves. */
+    async runJobs() {
+      await (await (jobs ??= startJobs(context))).runDue();
+    },
     async close() {
+      await (await jobs)?.stop();
       await app.close();
       await mailbox.close();
       await database.close();
