@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommonText } from '@/core/text/common';
-import { gutter, space } from '@/tokens';
+import { gutter, size, space } from '@/tokens';
 import { RoundButton } from '../buttons/RoundButton';
 import { Text } from '../text/Text';
 import { Column, Row } from './Stack';
@@ -18,19 +18,19 @@ interface Props {
 /** The head of a tab: a large title over a muted line. */
 export function TabHeader({ title, subtitle, actions }: Props): ReactNode {
   return (
-    <Row align="flex-start" style={[styles.header, styles.tall]}>
-      <Column grow>
-        <Text variant="display" role="heading" aria-level={1}>
+    <Column style={[styles.header, styles.tall]}>
+      <Row style={styles.line}>
+        <Text variant="display" role="heading" aria-level={1} maxFontSizeMultiplier={1.4} grow>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="small" tone="muted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
-      {actions}
-    </Row>
+        {actions}
+      </Row>
+      {subtitle ? (
+        <Text variant="small" tone="muted">
+          {subtitle}
+        </Text>
+      ) : null}
+    </Column>
   );
 }
 
@@ -68,5 +68,6 @@ export function BackHeader({ title, subtitle, actions, onBack = goBack }: Props 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: gutter, paddingVertical: space.md },
   tall: { paddingTop: space.lg },
+  line: { minHeight: size.target },
   titles: { paddingLeft: space.xs },
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, use, useState } from 'react';
+import { type ReactNode, type Ref, use, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, usePalette } from '@/core/theme/theme';
@@ -12,12 +12,13 @@ interface Props {
   footer?: ReactNode;
   /** False for content that scrolls by itself, such as a long list. It then sets its own margins. */
   scrolls?: boolean;
+  scrollRef?: Ref<ScrollView>;
   onRefresh?: () => unknown;
   children: ReactNode;
 }
 
 /** A page, clear of the status bar, the home bar and the keyboard. */
-export function Screen({ header, footer, scrolls = true, onRefresh, children }: Props): ReactNode {
+export function Screen({ header, footer, scrolls = true, scrollRef, onRefresh, children }: Props): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -36,6 +37,7 @@ export function Screen({ header, footer, scrolls = true, onRefresh, children }: 
         {header}
         {scrolls ? (
           <ScrollView
+            ref={scrollRef}
             // A page of plain text has nothing else by which a keyboard could scroll it.
             tabIndex={0}
             keyboardShouldPersistTaps="handled"

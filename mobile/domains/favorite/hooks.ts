@@ -1,4 +1,4 @@
-import { SchoolSummary } from '@kayoeru/contract/school';
+import type { SchoolSummary } from '@kayoeru/contract/school';
 import { tick } from '@/core/haptics';
 import type { Remote } from '@/core/network/api';
 import { useAppDispatch } from '@/core/store/hooks';
@@ -39,8 +39,7 @@ export function useFavoriteActions(): FavoriteActions {
     dispatch(favoriteSwitched({ favorite, isOn }));
   }
   return {
-    // Parsing drops the rest of a school's detail, which the queue need not store.
-    add: (school) => turn(newFavorite(SchoolSummary.parse(school)), true),
+    add: (school) => turn(newFavorite(school), true),
     remove: (favorite, onUndo) => {
       const undo = (): void => {
         turn(favorite, true);

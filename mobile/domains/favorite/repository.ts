@@ -1,5 +1,5 @@
 import { type Favorite, type FavoriteList, type MemoEdit, arrangeFavorites } from '@kayoeru/contract/favorite';
-import type { SchoolSummary } from '@kayoeru/contract/school';
+import { SchoolSummary } from '@kayoeru/contract/school';
 import { api, keptOffline } from '@/core/network/api';
 import { path } from '@/core/network/client';
 import { defineEdit } from '@/core/offline/outbox';
@@ -19,7 +19,14 @@ export const favoriteApi = api.injectEndpoints({
 });
 
 export function newFavorite(school: SchoolSummary): FavoriteEntry {
-  return { schoolId: school.id, school, memo: '', memoEditedAt: null, displacedMemo: null };
+  // Parsing drops the rest of a school's detail, which the queue need not store.
+  return {
+    schoolId: school.id,
+    school: SchoolSummary.parse(school),
+    memo: '',
+    memoEditedAt: null,
+    displacedMemo: null,
+  };
 }
 
 export const favoriteSwitched = defineEdit<{ favorite: FavoriteEntry; isOn: boolean }>('favorite/switched', {

@@ -18,7 +18,9 @@ export function resolveMemo(stored: MemoVersion | undefined, edit: MemoEdit, now
     return isSameDevice ? stored : { ...stored, displacedText: displace(edit.memo) };
   }
 
-  const isConflict = edit.basedOn !== undefined && !sawStored && !isSameDevice;
+  // A device that showed no memo at all has not seen even its own, which was kept when the favourite was removed.
+  const isUnseen = edit.basedOn === null || (edit.basedOn !== undefined && !sawStored && !isSameDevice);
+  const isConflict = isUnseen && !edit.memo.includes(stored.text);
   const isRestoring = edit.memo === stored.displacedText;
   return {
     ...written,

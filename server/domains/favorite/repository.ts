@@ -83,7 +83,7 @@ async function favoriteIds(db: Db, userId: string): Promise<string[]> {
 async function arrange(db: Db, userId: string, listed: readonly string[], now: Date): Promise<void> {
   if (listed.length === 0) return;
   const order = arrangeFavorites(await favoriteIds(db, userId), listed);
-  const rows = order.map((schoolId, position) => ({ userId, schoolId, position, createdAt: now, updatedAt: now }));
+  const rows = order.map((schoolId, position) => ({ userId, schoolId, position, updatedAt: now }));
   await db
     .insert(favorites)
     .values(rows)

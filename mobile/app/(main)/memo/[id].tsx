@@ -1,0 +1,1 @@
+export { MemoScreen as default } from '@/domains/favorite/MemoScreen';
