@@ -2,6 +2,7 @@ import { DONE, Done } from '@kayoeru/contract/refusal';
 import { sql } from 'drizzle-orm';
 import type { Context, ServerParts } from './core/context';
 import { type Api, createHttpServer } from './core/http';
+import { limitRequests } from './core/rate-limit';
 import { serveWebApp } from './core/web-app';
 import { accountRoutes } from './domains/account/routes';
 import { serveAppLinks } from './domains/auth/app-links';
@@ -33,7 +34,9 @@ export async function assembleServer(parts: ServerParts): Promise<{ app: Api; co
 
   await app.register(
     async (api: Api) => {
+      keepOutOfCaches(api);
       guardRoutes(api, context);
+      await limitRequests(api, context);
       operationRoutes(api, context);
       authRoutes(api, context);
       profileRoutes(api, context, stations);
@@ -56,11 +59,22 @@ export async function assembleServer(parts: ServerParts): Promise<{ app: Api; co
   return { app, context };
 }
 
+/** Replies are personal unless a route says otherwise. */
+function keepOutOfCaches(api: Api): void {
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+}
+
 function operationRoutes(api: Api, { db }: Context): void {
   const config = { access: 'public' } as const;
   api.get(
     '/health',
-    { config, schema: { summary: 'Whether the server is ready', response: { 200: Done } } },
+    {
+      config: { ...config, rateLimit: false },
+      schema: { summary: 'Whether the server is ready', response: { 200: Done } },
+    },
     async () => {
       await db.execute(sql`select 1`);
       return DONE;

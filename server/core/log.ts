@@ -1,4 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm/errors';
+import type { FastifyRequest } from 'fastify';
 import { type DestinationStream, type Level, type Logger, destination, pino } from 'pino';
 
 export type Log = Logger;
@@ -6,7 +7,12 @@ export type Log = Logger;
 const STANDARD_ERROR = 2;
 
 export function createLog(level: Level | 'silent', output: DestinationStream = destination(STANDARD_ERROR)): Log {
-  return pino({ level, serializers: { err: describeError } }, output);
+  return pino({ level, serializers: { err: describeError, req: describeRequest } }, output);
+}
+
+// The route and not the URL, which may hold a sign-in code or a link's token.
+function describeRequest({ method, routeOptions }: FastifyRequest): object {
+  return { method, route: routeOptions.url };
 }
 
 interface ErrorDescription {

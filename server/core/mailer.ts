@@ -29,3 +29,9 @@ export function createSmtpMailer(url: string, from: string): Mailer {
     },
   };
 }
+
+/** The mail server will never take mail for this address, so trying again is of no use. */
+export function isRefusedRecipient(error: unknown): boolean {
+  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+  return command === 'RCPT TO' && responseCode >= 500;
+}

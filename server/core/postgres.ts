@@ -1,7 +1,7 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { DRIZZLE_OPTIONS, type Database } from './database';
+import { DRIZZLE_OPTIONS, type Database, type Db } from './database';
 import type { Log } from './log';
 import { MIGRATIONS_FOLDER } from './package-files';
 import { createSubscriber } from './postgres-subscriber';
@@ -21,13 +21,24 @@ export async function openPostgres(url: string, log: Log): Promise<Database> {
   const subscriber = createSubscriber(connection, reportLoss);
 
   return {
-    db: drizzle(pool, DRIZZLE_OPTIONS),
+    db: drizzleOn(pool),
     query: (text, values) => pool.query(text, values),
     listen: subscriber.listen,
     close: async () => {
       await Promise.all([subscriber.close(), pool.end()]);
     },
   };
+}
+
+function drizzleOn(pool: pg.Pool): Db {
+  const db: Db = drizzle(pool, DRIZZLE_OPTIONS);
+  // Drizzle never gives back a connection on which BEGIN fails, so database restarts would drain the pool.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    const single: Db = drizzle(client, DRIZZLE_OPTIONS);
+    return single.transaction(work, config).finally(() => client.release());
+  };
+  return db;
 }
 
 async function updateSchema(connection: pg.ClientConfig): Promise<void> {

@@ -20,13 +20,21 @@ export const CrawlSettings = z.object({
   CRAWL_ALLOW_HOSTS: commaList,
 });
 
+const ProxyAddress = z.union(
+  [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must be an address, a range, "loopback" or "uniquelocal"',
+);
+
 /** What an assembled server reads. */
 export const ServerSettings = CrawlSettings.extend({
-  PUBLIC_URL: WebUrl.transform((url) => url.replace(/\/+$/, '')),
+  PUBLIC_URL: WebUrl.transform((url) => new URL(url))
+    .refine((url) => /^\/+$/.test(url.href.slice(url.origin.length)), 'must have nothing after the host and port')
+    .transform((url) => url.origin),
   GOOGLE_CLIENT_IDS: commaList,
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_CERT_FINGERPRINTS: commaList,
   REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(600),
+  TRUST_PROXY: commaList.pipe(z.array(ProxyAddress)).prefault('loopback'),
 });
 export type ServerSettings = z.infer<typeof ServerSettings>;
 
@@ -41,8 +49,8 @@ export const ServeSettings = ServerSettings.extend({
   ...DatabaseSettings.shape,
   ...ListenSettings.shape,
   ...PushSettings.shape,
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.string().includes('@'),
+  SMTP_URL: z.string().pipe(z.url({ protocol: /^smtps?$/, error: 'must be like smtp://user:password@host:587' })),
+  MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
