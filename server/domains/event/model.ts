@@ -1,5 +1,15 @@
-import { CAPACITY_STATUSES, EVENT_TYPES } from '@kayoeru/contract/event';
-import { boolean, check, index, pgEnum, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { CAPACITY_STATUSES, type ChangedField, DEFAULT_SWITCHES, EVENT_TYPES } from '@kayoeru/contract/event';
+import {
+  type PgTextBuilderInitial,
+  bigint,
+  boolean,
+  check,
+  index,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+} from 'drizzle-orm/pg-core';
 import { instant, isNotBlank, isWebUrl, moment, randomId } from '../../core/columns';
 import { userReference } from '../profile/model';
 import { schoolReference } from '../school/model';
@@ -31,6 +41,7 @@ export const events = pgTable(
   },
   (event) => [
     index('events_school').on(event.schoolId, event.startsAt),
+    index('events_booking').on(event.bookingOpensAt),
     check('events_title', isNotBlank(event.title)),
     check('events_booking_url', isWebUrl(event.bookingUrl)),
     check('events_source_url', isWebUrl(event.sourceUrl)),
@@ -38,20 +49,43 @@ export const events = pgTable(
 );
 export type EventRow = typeof events.$inferSelect;
 
+/** The column by which a row belongs to an event. */
+export function eventReference(): PgTextBuilderInitial<'', [string, ...string[]]> {
+  return text().references(() => events.id, { onDelete: 'cascade', onUpdate: 'cascade' });
+}
+
+/** Written by the trigger of `events` alone. */
+export const eventChanges = pgTable(
+  'event_changes',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedByDefaultAsIdentity(),
+    eventId: eventReference().notNull(),
+    field: text().$type<ChangedField>().notNull(),
+    oldValue: text(),
+    newValue: text(),
+    detectedAt: instant().notNull().defaultNow(),
+  },
+  (change) => [index('event_changes_event').on(change.eventId, change.id)],
+);
+
 /** No row means the defaults. */
 export const eventPrefs = pgTable(
   'event_prefs',
   {
     userId: userReference(),
-    eventId: text()
-      .notNull()
-      .references(() => events.id, { onDelete: 'cascade', onUpdate: 'cascade' }),
-    saved: boolean().notNull().default(false),
-    booked: boolean().notNull().default(false),
-    notify: boolean().notNull().default(true),
-    notifySeats: boolean().notNull().default(true),
-    notifyBooking: boolean().notNull().default(true),
-    notifyChanges: boolean().notNull().default(true),
+    eventId: eventReference().notNull(),
+    saved: boolean().notNull().default(DEFAULT_SWITCHES.saved),
+    booked: boolean().notNull().default(DEFAULT_SWITCHES.booked),
+    notify: boolean().notNull().default(DEFAULT_SWITCHES.notify),
+    notifySeats: boolean().notNull().default(DEFAULT_SWITCHES.notifySeats),
+    notifyBooking: boolean().notNull().default(DEFAULT_SWITCHES.notifyBooking),
+    notifyChanges: boolean().notNull().default(DEFAULT_SWITCHES.notifyChanges),
   },
   (pref) => [primaryKey({ columns: [pref.userId, pref.eventId] }), index('event_prefs_event').on(pref.eventId)],
 );
+
+/** The token is kept as it is, since the app shows the link again. It opens the saved events and nothing else. */
+export const calendarSubscriptions = pgTable('calendar_subscriptions', {
+  userId: userReference().primaryKey(),
+  token: text().notNull().unique(),
+});

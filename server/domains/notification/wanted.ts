@@ -1,0 +1,52 @@
+import type { NotificationKind } from '@kayoeru/contract/notification';
+import type { AlertTopic } from '@kayoeru/contract/outlook';
+import { type SQL, sql } from 'drizzle-orm';
+import { eventPrefs, events } from '../event/model';
+import { isOver } from '../event/repository';
+import { favorites } from '../favorite/model';
+import { profiles } from '../profile/model';
+import { announcements } from './model';
+
+/** What `isWanted` reads, for a statement that already has `announcements` and `profiles`. */
+export const SWITCH_JOINS = sql`
+  left join ${favorites} on ${favorites.userId} = ${profiles.id} and ${favorites.schoolId} = ${announcements.schoolId}
+  left join ${events} on ${events.id} = ${announcements.eventId}
+  left join ${eventPrefs} on ${eventPrefs.userId} = ${profiles.id} and ${eventPrefs.eventId} = ${announcements.eventId}`;
+
+const wasFollowing = sql`${favorites.createdAt} <= ${announcements.occurredAt}`;
+const isNotBooked = sql`${eventPrefs.booked} is not true`;
+
+// After a delay, a seat that has gone again is no news.
+const isSeatNews = sql`(
+  ${events.capacityStatus} = 'available'
+  or ${events.capacityStatus} <> 'cancelled_event' and ${announcements.occurredAt} > now() - interval '10 minutes')`;
+
+const isOpeningAsSaid = sql`
+  ${events.bookingOpensAt} = ${announcements.bookingOpensAt} and ${events.capacityStatus} <> 'cancelled_event'`;
+
+const hasAddedEventOn = sql`cardinality(${announcements.addedEventIds}) > (
+  select count(*) from ${eventPrefs} as muted
+  where muted.user_id = ${profiles.id} and muted.event_id = any(${announcements.addedEventIds}) and not muted.notify)`;
+
+/**
+ * Whether a user is to hear an announcement. It is asked at the fan-out, and again whenever a
+ * notification is about to leave. `silenceOf` in the contract tells the user the same thing.
+ */
+export function isWanted(now: Date): SQL {
+  const hears = (topic: AlertTopic): SQL => sql`
+    ${wasFollowing} and not ${isOver(now)}
+    and ${profiles[topic]} and ${eventPrefs.notify} is not false and ${eventPrefs[topic]} is not false`;
+  const hearsReminder = sql`${hears('notifyBooking')} and ${isNotBooked} and ${isOpeningAsSaid}`;
+
+  const conditions: Record<NotificationKind, SQL> = {
+    seat_opened: sql`${hears('notifySeats')} and ${isNotBooked} and ${isSeatNews}`,
+    booking_today: hearsReminder,
+    booking_soon: hearsReminder,
+    event_added: sql`${wasFollowing} and ${profiles.notifyNewEvents} and ${hasAddedEventOn}`,
+    event_changed: hears('notifyChanges'),
+    digest: sql`${profiles.digestEnabled}`,
+    answer: sql`${profiles.notifyAnswers}`,
+  };
+  const cases = Object.entries(conditions).map(([kind, condition]) => sql` when ${kind} then ${condition}`);
+  return sql`(${announcements.expiresAt} <= ${now}) is not true and case ${announcements.kind} ${sql.join(cases)} end`;
+}
