@@ -1,10 +1,10 @@
+import type { Language, Localized } from './language';
+import { MINUTE_MS, type Moment, dayOf, hasTime, timeOf, toInstant } from './time';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ja } from 'date-fns/locale/ja';
 import { parseISO } from 'date-fns/parseISO';
-import type { Language, Localized } from './language';
-import { MINUTE_MS, type Moment, dayOf, hasTime, timeOf, toInstant } from './time';
 
 type When = Moment | Date;
 

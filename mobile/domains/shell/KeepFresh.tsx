@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFavorites } from '../favorite/hooks';
 import { favoriteApi } from '../favorite/repository';
+import { questionApi } from '../question/repository';
 import { schoolApi } from '../school/repository';
 
 // About as many as the device has room to keep.
@@ -9,6 +10,7 @@ const MOST_SCHOOLS_KEPT = 100;
 /** Fetches what must stay readable offline, whether or not its screen is ever opened. */
 export function KeepFresh(): ReactNode {
   favoriteApi.endpoints.favorites.useQuerySubscription();
+  questionApi.endpoints.questions.useQuerySubscription();
   const favorites = useFavorites().data ?? [];
   return favorites.slice(0, MOST_SCHOOLS_KEPT).map(({ schoolId }) => <KeepSchool key={schoolId} id={schoolId} />);
 }
