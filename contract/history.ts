@@ -16,6 +16,13 @@ export type ScoreRecord = z.infer<typeof ScoreRecord>;
 /** The categories under which universities are counted, hardest first. An operator may name others. */
 export const PLACEMENT_CATEGORIES = ['東京一科', '早慶上理', 'GMARCH', 'その他'] as const;
 export const TOP_CATEGORY = PLACEMENT_CATEGORIES[0];
+export const OTHER_CATEGORY = PLACEMENT_CATEGORIES[3];
+
+/** Orders categories. The operator's own come just before the last, "other". */
+export function categoryRank(category: string): number {
+  const rank = PLACEMENT_CATEGORIES.findIndex((standard) => standard === category);
+  return rank === -1 ? PLACEMENT_CATEGORIES.indexOf(OTHER_CATEGORY) - 0.5 : rank;
+}
 
 /** A year's passes in one category. They are passes, not pupils, so they can outnumber the graduates. */
 export const PlacementRecord = z.object({

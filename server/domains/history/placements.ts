@@ -1,7 +1,13 @@
-import { PLACEMENT_CATEGORIES, type PassRateSum, type PlacementRecord, TOP_CATEGORY } from '@kayoeru/contract/history';
+import {
+  OTHER_CATEGORY,
+  type PassRateSum,
+  type PlacementRecord,
+  TOP_CATEGORY,
+  categoryRank,
+} from '@kayoeru/contract/history';
 import { groupBy, memoize, round, sortBy, sumBy } from 'es-toolkit';
 import type { GraduatingClassRow, PlacementRow } from './model';
-import { OTHER_CATEGORY, categoryOf } from './universities';
+import { categoryOf } from './universities';
 
 type Passes = Omit<PlacementRow, 'schoolId'>;
 type GraduatingClass = Omit<GraduatingClassRow, 'schoolId'>;
@@ -23,7 +29,7 @@ export function countPlacements(rows: readonly Passes[], classes: readonly Gradu
       ),
     })),
   );
-  return sortBy(records, ['year', ({ category }) => rankOf(category), 'category']);
+  return sortBy(records, ['year', ({ category }) => categoryRank(category), 'category']);
 }
 
 function tally(category: string, rows: readonly Passes[]): Pick<PlacementRecord, 'count' | 'universities'> {
@@ -35,12 +41,6 @@ function tally(category: string, rows: readonly Passes[]): Pick<PlacementRecord,
     count: category === OTHER_CATEGORY ? stated + listed : Math.max(stated, listed),
     universities: sortBy(universities, [({ count }) => -count, 'name']),
   };
-}
-
-/** The operator's own categories come just before "other". */
-function rankOf(category: string): number {
-  const rank = PLACEMENT_CATEGORIES.findIndex((standard) => standard === category);
-  return rank === -1 ? PLACEMENT_CATEGORIES.indexOf(OTHER_CATEGORY) - 0.5 : rank;
 }
 
 // The group's name until 東京工業大学 became 東京科学大学.

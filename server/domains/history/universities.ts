@@ -2,7 +2,6 @@ import { PLACEMENT_CATEGORIES } from '@kayoeru/contract/history';
 import { spellingKey } from '../../core/search-key';
 
 const [TOP, SOKEI, GMARCH, OTHER] = PLACEMENT_CATEGORIES;
-export const OTHER_CATEGORY = OTHER;
 
 /** Each university's own name, then what else it is called. Any of them may end in 大学, in 大 or in neither. */
 const MEMBERS: Record<string, [string, ...string[]][]> = {
