@@ -12,6 +12,7 @@ export * from './feedback/Badge';
 export * from './feedback/Confirm';
 export * from './feedback/Crash';
 export * from './feedback/Loaded';
+export * from './feedback/NothingYet';
 export * from './feedback/Notice';
 export * from './feedback/Prompt';
 export * from './feedback/Spinner';

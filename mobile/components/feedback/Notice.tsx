@@ -46,9 +46,11 @@ export function Notice({ message, tint = 'grey', icon = Info, action }: Props): 
 }
 
 /** Why a request failed, if one did. */
-export function FailureNotice({ error }: { error: unknown }): ReactNode {
+export function FailureNotice({ error, onRetry }: { error: unknown; onRetry?: () => unknown }): ReactNode {
+  const common = useCommonText();
   const describe = useFailureText();
-  return error ? <Notice tint="rose" icon={CircleAlert} message={describe(error)} /> : null;
+  const retry = onRetry && { label: common('retry'), onPress: () => void onRetry() };
+  return error ? <Notice tint="rose" icon={CircleAlert} message={describe(error)} action={retry} /> : null;
 }
 
 /** Says, while there is no connection, that the page comes from the device. */

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useFavorites } from '../favorite/hooks';
 import { favoriteApi } from '../favorite/repository';
+import { interviewApi } from '../interview/repository';
+import { newsApi } from '../news/repository';
 import { questionApi } from '../question/repository';
 import { schoolApi } from '../school/repository';
 
@@ -10,6 +12,8 @@ const MOST_SCHOOLS_KEPT = 100;
 /** Fetches what must stay readable offline, whether or not its screen is ever opened. */
 export function KeepFresh(): ReactNode {
   favoriteApi.endpoints.favorites.useQuerySubscription();
+  newsApi.endpoints.news.useQuerySubscription();
+  interviewApi.endpoints.interviews.useQuerySubscription(undefined, { refetchOnFocus: false });
   questionApi.endpoints.questions.useQuerySubscription();
   const favorites = useFavorites().data ?? [];
   return favorites.slice(0, MOST_SCHOOLS_KEPT).map(({ schoolId }) => <KeepSchool key={schoolId} id={schoolId} />);

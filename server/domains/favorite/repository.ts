@@ -3,7 +3,7 @@ import type { SchoolScope } from '@kayoeru/contract/school';
 import { type SQL, and, asc, eq, inArray, sql } from 'drizzle-orm';
 import { type AnyPgColumn, QueryBuilder } from 'drizzle-orm/pg-core';
 import { intersection } from 'es-toolkit';
-import type { Db } from '../../core/database';
+import { DRIZZLE_OPTIONS, type Db } from '../../core/database';
 import { profiles } from '../profile/model';
 import { resolveMemo } from './memo';
 import { type MemoVersion, favorites, memos } from './model';
@@ -19,7 +19,10 @@ export function isInScope(schoolColumn: AnyPgColumn, userId: string, { schoolId 
   if (schoolId !== undefined) return eq(schoolColumn, schoolId);
   return inArray(
     schoolColumn,
-    new QueryBuilder().select({ id: favorites.schoolId }).from(favorites).where(eq(favorites.userId, userId)),
+    new QueryBuilder(DRIZZLE_OPTIONS)
+      .select({ id: favorites.schoolId })
+      .from(favorites)
+      .where(eq(favorites.userId, userId)),
   );
 }
 
