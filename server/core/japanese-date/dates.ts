@@ -26,7 +26,7 @@ const FULL_DATE = new RegExp(
   'giu',
 );
 const LATER_DATE = new RegExp(
-  String.raw`(?<joint> ?(?:[、,・/&～–―ー−-]|から|と|および|及び|または)? ?)(?<date>\d\d?)(?!\d|:\d| ?[月/.])(?<unit> ?日(?![間目前後]))?(?<weekday>${WEEKDAY})?`,
+  String.raw`(?<joint>(?: ?\d\d?[:時][\d:時分半～-]{0,10}(?!\d))? ?(?:[、,・/&～–―ー−-]|から|と|および|及び|または)? ?)(?<date>\d\d?)(?!\d|:\d| ?[月/.])(?<unit> ?日(?![間目前後]))?(?<weekday>${WEEKDAY})?`,
   'iuy',
 );
 const LIST_GOES_ON = /^(?: ?[、,・～-] ?\d\d?){1,12} ?[日(]/;

@@ -40,7 +40,10 @@ export function settleDay(written: WrittenDate, setting: DateSetting, previous: 
   }
   if (previous) return dayWithin(written, previous, -120, 245);
   if (setting.looksBack) return dayWithin(written, setting.seenOn, -364, 1);
-  if (setting.schoolYear !== undefined) return dayInSchoolYear(setting.schoolYear, written);
+  if (setting.schoolYear !== undefined) {
+    // A year that has not begun is a year of entry.
+    return dayInSchoolYear(Math.min(setting.schoolYear, announcedSchoolYear(setting.seenOn)), written);
+  }
   return (
     dayWithin(written, setting.seenOn, -JUST_PAST_DAYS, 100) ??
     dayInSchoolYear(announcedSchoolYear(setting.seenOn), written)
@@ -50,6 +53,10 @@ export function settleDay(written: WrittenDate, setting: DateSetting, previous: 
 /** Schools turn to the next year's applicants once February's exams are over. */
 function announcedSchoolYear(seenOn: Day): number {
   return Number(seenOn.slice(0, 4)) - (seenOn.slice(5) < '02-10' ? 1 : 0);
+}
+
+export function schoolYearOf(day: Day): number {
+  return Number(day.slice(0, 4)) - (day.slice(5) < '04' ? 1 : 0);
 }
 
 function dayInSchoolYear(schoolYear: number, written: WrittenDate): Day | null {

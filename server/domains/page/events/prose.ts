@@ -1,0 +1,82 @@
+import { findAudience, isForApplicants } from '../wording/audience';
+import type { Clause } from '../wording/labels';
+import { ROUND, findNames } from '../wording/names';
+import { readSeats } from '../wording/seats';
+import type { DateRun } from './date-runs';
+import { type Details, type Fact, NAME_RANK, ROUND_RANK, factsOf } from './facts';
+
+/** A fact and where in its sentence it stands. */
+export interface Placed {
+  start: number;
+  fact: Fact;
+}
+
+const SENTENCE =
+  /(?:ます|ました|ません|です|でした|ください|下さい)(?![^(]*\))|[しりがで]、$|に予定|の様子|を(?:開催|実施)/;
+const REPORT =
+  /(?:開催|実施|開か|行)(?:いた|致|され|われ|れ)?[しい]?ました|ありがとうございました|の様子|(?:開催|実施|ご|の)報告(?!会)|レポート/;
+const ABOUT_HOLDING = /開催|実施|行(?:い|われ|う)|開き|日[時程]|次回|第\d+回|中止|延期|変更|追加|満席|定員/;
+const VENUE_IN_PROSE =
+  /(?:会場|場所)は、?(?:いずれも|すべて|全て)?([^、。]{2,30}?)(?:です|で[、す]|とな|にな)|(?<=^|[、 をはにりら)])((?:本校|オンライン)[\p{Script=Han}ァ-ヶー\d]{0,12}|[\p{Script=Han}ァ-ヶー]{0,16}(?:ホール|講堂|体育館|会館|フォーラム|センター))(?:にて|において|で(?![はすの]))/u;
+
+export function isProse({ text, field }: Clause): boolean {
+  if (field === 'venue' || field === 'audience' || field === 'title') return false;
+  // A remark after an entry does not make a sentence of it.
+  return (
+    SENTENCE.test(text) &&
+    SENTENCE.test(text.replace(/(?<=.)※.*|[ 【][^ をにがのはへ]{0,6}(?:に達|は終了|となり)?し?ました.?$/, ''))
+  );
+}
+
+/** The names and details in a sentence. Dates that it gives for anything but an event are marked as unrelated. */
+export function readProse({ text, field }: Clause, runs: DateRun[]): Placed[] {
+  const held = runs.filter(({ meaning }) => meaning === 'held');
+  const names = field === 'content' ? [] : subjectsOf(text, held.length);
+  const isReport = REPORT.test(text);
+  if (isReport || (field !== 'when' && names.length === 0 && !ABOUT_HOLDING.test(text))) {
+    for (const run of held) run.meaning = 'unrelated';
+  }
+
+  const details = readDetails(text, names.length > 0 || held.length > 0);
+  if (isReport) details.isReport = true;
+  // An event that is put off to a new day is not called off.
+  if (details.seats === 'cancelled_event' && /[にへ]と?(?:延期|順延)|(?:とおり|通り).*延期/.test(text))
+    delete details.seats;
+
+  const footing = held.length > 0 && !isReport ? 'stated' : 'mentioned';
+  const round = ROUND.exec(text)?.[0];
+  if (names.length === 0 && round) {
+    return [
+      {
+        start: -1,
+        fact: { kind: 'heading', rank: ROUND_RANK, name: undefined, footing, details: { ...details, round } },
+      },
+    ];
+  }
+  if (names.length === 0) return factsOf(details).map((fact) => ({ start: text.length, fact }));
+  return names.map(({ start, ...name }) => ({
+    start: names.length === 1 ? -1 : start,
+    fact: { kind: 'heading', rank: NAME_RANK, name, footing, details },
+  }));
+}
+
+/** The names that a sentence is about: one for each of its dates, or else the likeliest. */
+function subjectsOf(text: string, dateCount: number): ReturnType<typeof findNames> {
+  const names = findNames(text);
+  if (dateCount > 1 && names.length === dateCount) return names;
+  const likeliest = names.find(({ kind }) => kind === 'event') ?? names[0];
+  return likeliest ? [likeliest] : [];
+}
+
+function readDetails(text: string, isAboutEvent: boolean): Details {
+  const details: Details = {};
+  const seats = readSeats(text);
+  const audience = /対象|限定|向け/.test(text) ? findAudience(text) : undefined;
+  const [, statedVenue, passingVenue] = (/会場|場所|開催|実施|行い/.test(text) && VENUE_IN_PROSE.exec(text)) || [];
+  const fits = isAboutEvent || /公開/.test(text) ? isForApplicants(text) : undefined;
+  if (seats) details.seats = seats;
+  if (audience) details.audience = audience;
+  if (statedVenue ?? passingVenue) details.venue = statedVenue ?? passingVenue;
+  if (fits !== undefined) details.isForApplicants = fits;
+  return details;
+}

@@ -1,0 +1,116 @@
+import { type Block, type Line, STYLED_RANK, isLine, joinLines, lineOf, textOf } from '../outline';
+import { fieldOfLabel } from '../wording/labels';
+
+export interface Cell {
+  blocks: Block[];
+  isHeader: boolean;
+}
+
+/** Rows of cells. A cell that spans several places is the same object in each. */
+export type Grid = (Cell | undefined)[][];
+type Row = Grid[number];
+
+const MOST_HEADER_LINES = 3;
+const DITTO = /^(?:〃|同上|同左|″|′′)$/;
+
+/** Turns a table into one group for each record, in which each value follows its header. */
+export function readGrid(grid: Grid): Block[] {
+  const rows = hasRecordsInColumns(grid) ? transpose(grid) : grid;
+  const records: Block[] = [];
+  let headers: (Line | undefined)[] = [];
+  let above: Row | undefined;
+  for (const [index, written] of rows.entries()) {
+    const row = written.map((cell, column) => (DITTO.test(shortTextOf(cell)) ? above?.[column] : cell));
+    const cells = cellsOf(row);
+    if ((rows !== grid && index === 0) || isHeaderRow(cells)) {
+      const upper = above ? [] : headers;
+      headers = Array.from(row, (cell, column) => headerOf(cell, upper[column]));
+      above = undefined;
+    } else if (cells[0] && cells.length === 1 && row.length > 1) {
+      records.push(asBanner(cells[0]));
+    } else {
+      records.push(headers.length > 0 ? labelCells(row, headers) : cells.map(asTermOrValue));
+      above = row;
+    }
+  }
+  // A table of labels and values describes one thing after another, whatever its rows.
+  return headers.length === 0 && rows.some((row) => isLabel(row[0])) ? records.flatMap((record) => record) : records;
+}
+
+function cellsOf(row: Row): Cell[] {
+  return row.filter(
+    (cell, column): cell is Cell => cell !== undefined && cell !== row[column - 1] && cell.blocks.length > 0,
+  );
+}
+
+function shortTextOf(cell: Cell | undefined): string {
+  return cell && cell.blocks.length <= MOST_HEADER_LINES && cell.blocks.every(isLine) ? textOf(cell.blocks) : '';
+}
+
+function isLabel(cell: Cell | undefined): boolean {
+  const text = shortTextOf(cell);
+  return text !== '' && !/\d/.test(text) && fieldOfLabel(text, true) !== undefined;
+}
+
+export function isHeaderRow(cells: Cell[]): boolean {
+  if (cells.length < 2) return false;
+  if (cells.every((cell) => cell.isHeader)) return true;
+  return !cells.some((cell) => /\d[月/:]/.test(shortTextOf(cell))) && cells.filter(isLabel).length > cells.length / 2;
+}
+
+function hasRecordsInColumns(grid: Grid): boolean {
+  const [first = [], ...rest] = grid;
+  if (first.length < 3 || first.slice(1).some(isLabel)) return false;
+  return (
+    rest.filter((row) => isLabel(row[0]) && !isLabel(row[2])).length > rest.length / 2 &&
+    !rest.some((row) => row[2]?.isHeader)
+  );
+}
+
+function transpose(grid: Grid): Grid {
+  return Array.from(grid[0] ?? [], (_, column) => grid.map((row) => row[column]));
+}
+
+function headerOf(cell: Cell | undefined, upper: Line | undefined): Line | undefined {
+  if (!cell || cell.blocks.length === 0 || upper?.text === textOf(cell.blocks)) return upper;
+  const own = joinLines(cell.blocks, { role: 'term' });
+  const both = upper && joinLines([upper, own], { role: 'term' });
+  return both && (fieldOfLabel(both.text, true) || !isLabel(cell)) ? both : own;
+}
+
+/** A cell across the whole table is a heading for the rows below or a remark on those above. */
+function asBanner(cell: Cell): Block {
+  const text = shortTextOf(cell);
+  return text !== '' && (cell.isHeader || !/[。※:]/.test(text))
+    ? joinLines(cell.blocks, { rank: STYLED_RANK })
+    : cell.blocks;
+}
+
+function asTermOrValue(cell: Cell, column: number): Block {
+  const isTerm = shortTextOf(cell) !== '' && (cell.isHeader || (column === 0 && isLabel(cell)));
+  return isTerm ? joinLines(cell.blocks, { role: 'term' }) : cell.blocks;
+}
+
+const DATE_PART = /^(?:月|日|曜日?)$/;
+
+function labelCells(row: Row, headers: (Line | undefined)[]): Block[] {
+  const record: Block[] = [];
+  for (let column = 0; column < row.length; column++) {
+    const [cell, header] = [row[column], headers[column]];
+    if (!cell || cell === row[column - 1] || cell.blocks.length === 0) continue;
+    const first = column;
+    while (DATE_PART.test(headers[column + 1]?.text ?? '') && headers[column + 1]?.text !== '月') column++;
+    if (column > first) record.push(joinDate(row.slice(first, column + 1), headers.slice(first)));
+    else record.push(header ? [header, cell.blocks] : cell.blocks);
+  }
+  return record;
+}
+
+/** A date that is spread over columns for the month, the day and the weekday. */
+function joinDate(cells: Row, headers: (Line | undefined)[]): Block {
+  const parts = cells.map((cell, column) => {
+    const text = shortTextOf(cell);
+    return /^\d+$/.test(text) ? text + (headers[column]?.text ?? '') : text;
+  });
+  return [lineOf('日時', { role: 'term' }), lineOf(parts.join(' '))];
+}

@@ -1,0 +1,93 @@
+import { load } from 'cheerio';
+import { type AnyNode, type Element, isTag, isText } from 'domhandler';
+import { findAll, textContent } from 'domutils';
+import { readEvents } from '../events/read-events';
+import { type Block, lineOf } from '../outline';
+import { splitOffPosts } from '../posts';
+import { type Link, type PageSetting, type Reading, UnreadablePage, resolveLink } from '../reading';
+import { combineReadings } from '../same-event';
+import { outlineOf } from './html-outline';
+import { readJsonLd } from './json-ld';
+
+const NOTABLE = new Set(['a', 'area', 'base', 'frame', 'iframe', 'embed', 'img', 'link', 'meta', 'script', 'title']);
+const PICTURED_SCHEDULE = /日程|予定表|スケジュール|説明会|schedule|nittei|setsumeikai/i;
+
+export function readHtml(html: string, page: PageSetting, selector?: string): Reading {
+  const $ = parseHtml(html);
+  const everything = $.root().contents().toArray();
+  const chosen = selector ? $(selector).toArray() : everything;
+  if (chosen.length === 0) throw new UnreadablePage(`Nothing on the page matches "${selector}".`);
+
+  const elements = findAll(({ name }) => NOTABLE.has(name), everything);
+  const named = (wanted: string): Element[] => elements.filter(({ name }) => name === wanted);
+  const base = named('base')[0]?.attribs.href;
+  const setting = { ...page, url: (base && page.url && resolveLink(base, page.url)) || page.url };
+
+  // The rest of a title is the name of the site.
+  const [title = ''] = textContent(named('title').slice(0, 1)).split(/[|｜]| [-–—:] /);
+  const outline: Block[] = [lineOf(title, { rank: 0 }), ...outlineOf(chosen)];
+  const { posts, rest } = splitOffPosts(outline, setting);
+  const scripts = named('script').filter(({ attribs }) => attribs.type === 'application/ld+json');
+  return {
+    ...combineReadings([
+      ...scripts.flatMap((script) => readJsonLd(textContent(script), setting)),
+      readEvents(rest, setting),
+      ...posts.map(({ body, news }) => readEvents(body, { ...setting, seenOn: news.publishedAt })),
+    ]),
+    news: posts.map(({ news }) => news),
+    links: elements.map(linkOf).filter((link) => link !== null),
+    baseUrl: setting.url,
+    hasPicturedSchedule: named('img').some(isPicturedSchedule),
+  };
+}
+
+/** The outline of a piece of HTML, such as the body of a post in a feed. */
+export function outlineOfHtml(html: string): Block[] {
+  return html.includes('<')
+    ? outlineOf(parseHtml(html).root().contents().toArray())
+    : html.split('\n').map((line) => lineOf(line));
+}
+
+const MOST_OPEN_TAGS = 2000;
+const NEEDS_NO_END = /^(?:p|li|d[td]|t[rdh]|option|br|hr|img|input|meta|link|source|area|col|wbr|path|use)$/;
+
+function parseHtml(html: string): ReturnType<typeof load> {
+  // The parser's time grows with the square of the depth.
+  const open = new Map<string, number>();
+  let depth = 0;
+  for (const [, slash, name = ''] of html.matchAll(/<(\/?)([a-z][a-z\d-]*)/gi)) {
+    const count = open.get(name) ?? 0;
+    if (slash ? count === 0 : NEEDS_NO_END.test(name.toLowerCase())) continue;
+    open.set(name, count + (slash ? -1 : 1));
+    depth += slash ? -1 : 1;
+    if (depth > MOST_OPEN_TAGS) throw new UnreadablePage(`The page nests over ${MOST_OPEN_TAGS} elements.`);
+  }
+  return load(html);
+}
+
+function linkOf({ name, attribs, children }: Element): Link | null {
+  const { href, src, type = '', title = '', alt = '' } = attribs;
+  if ((name === 'a' || name === 'area') && href)
+    return { href, text: wordsOf(children) || title || alt, kind: 'anchor' };
+  if (name === 'link' && href && /(?:rss|atom|rdf)\+xml/.test(type)) return { href, text: title, kind: 'feed' };
+  if (/frame|embed/.test(name) && src) return { href: src, text: title, kind: 'inline' };
+  const target =
+    /^refresh$/i.test(attribs['http-equiv'] ?? '') && /url ?= ?['"]?([^'"]+)/i.exec(attribs.content ?? '')?.[1];
+  return target ? { href: target, text: '', kind: 'inline' } : null;
+}
+
+/** A link's text, with the words of its pictures. */
+function wordsOf(nodes: AnyNode[]): string {
+  let words = '';
+  for (const node of nodes) {
+    if (isText(node)) words += node.data.trim();
+    else if (isTag(node)) words += node.attribs.alt ?? wordsOf(node.children);
+  }
+  return words;
+}
+
+function isPicturedSchedule({ attribs, parent }: Element): boolean {
+  const isBanner =
+    parent !== null && isTag(parent) && parent.name === 'a' && !/\.(?:jpe?g|png|pdf)$/i.test(parent.attribs.href ?? '');
+  return !isBanner && PICTURED_SCHEDULE.test(`${attribs.alt} ${attribs.src}`);
+}
