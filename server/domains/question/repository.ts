@@ -46,12 +46,12 @@ export async function readQuestions(db: Db, ...filters: [SQL, ...SQL[]]): Promis
 
 type Outcome = { status: 'withdrawn' } | { status: 'answered'; answer: string; answeredAt: Date };
 
-/** Gives the asker's id if the question was still open. Of two who close it at once, one finds it so. */
-export async function closeQuestion(db: Db, id: string, owner: SQL, outcome: Outcome): Promise<string | undefined> {
-  const [closed] = await db
+/** Says whether the question was still open. Of two who close it at once, one finds it so. */
+export async function closeQuestion(db: Db, id: string, owner: SQL, outcome: Outcome): Promise<boolean> {
+  const closed = await db
     .update(questions)
     .set(outcome)
     .where(and(eq(questions.id, id), owner, eq(questions.status, 'open')))
-    .returning();
-  return closed?.userId;
+    .returning({ id: questions.id });
+  return closed.length > 0;
 }

@@ -3,6 +3,7 @@ import { type SQL, eq, ne } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { type Db, onlyRow } from '../../core/database';
 import { Refusal, notFound } from '../../core/refusal';
+import { announceAnswer } from '../notification/announce';
 import { questions, teachers } from './model';
 import { closeQuestion, lockTeacher, readQuestions, readTeachers } from './repository';
 
@@ -46,10 +47,10 @@ export async function withdrawQuestion(db: Db, userId: string, id: string): Prom
 export function answerQuestion({ db, clock }: Context, userId: string, id: string, answer: string): Promise<Question> {
   return db.transaction(async (tx) => {
     const isOwn = eq(questions.teacherId, (await requireTeacher(tx, userId)).id);
-    const askerId = await closeQuestion(tx, id, isOwn, { status: 'answered', answer, answeredAt: clock.now() });
+    const wasOpen = await closeQuestion(tx, id, isOwn, { status: 'answered', answer, answeredAt: clock.now() });
     const question = await requireQuestion(tx, id, isOwn);
     if (question.answer !== answer) throw alreadyClosed(question);
-    if (askerId) await Promise.resolve(); // UNBUILT
+    if (wasOpen) await announceAnswer(tx, id);
     return question;
   });
 }
