@@ -1,0 +1,1 @@
+export { EventAlertsScreen as default } from '@/domains/event/EventAlertsScreen';

@@ -1,0 +1,42 @@
+import { EVENT_TYPES } from '@kayoeru/contract/event';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card, Row, Text } from '@/components';
+import { defineTexts } from '@/core/text/texts';
+import { type TintName, space } from '@/tokens';
+import { TYPE_TINTS, useEntryKindName, useEventTypeName } from '../event/vocabulary';
+import { Dot } from './Dot';
+
+export function Legend(): ReactNode {
+  const t = useText();
+  const kindName = useEntryKindName();
+  const typeName = useEventTypeName();
+  return (
+    <Card quiet role="group" aria-label={t('legend')} padding="sm" gap="xs">
+      <Row wrap justify="center" style={styles.line}>
+        <Meaning tint="grey" label={kindName('held')} />
+        <Meaning tint="grey" hollow label={kindName('booking')} />
+      </Row>
+      <Row wrap justify="center" style={styles.line}>
+        {EVENT_TYPES.map((type) => (
+          <Text key={type} variant="caption" tone={TYPE_TINTS[type]}>
+            {typeName(type)}
+          </Text>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+function Meaning({ label, ...dot }: { label: string; tint: TintName; hollow?: boolean }): ReactNode {
+  return (
+    <Row gap="xs">
+      <Dot {...dot} />
+      <Text variant="caption">{label}</Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ line: { columnGap: space.md, rowGap: space.none } });
+
+const useText = defineTexts({ legend: { ja: '凡例', en: 'Legend' } });
