@@ -5,11 +5,12 @@ import { MIGRATIONS_FOLDER } from '@kayoeru/server/core/package-files';
 import { drizzle } from 'drizzle-orm/pglite';
 import { migrate } from 'drizzle-orm/pglite/migrator';
 import { lock } from 'proper-lockfile';
+import { blankCluster } from './blank-cluster';
 
 /** PostgreSQL inside this process, kept in a folder or, without one, in memory. */
 export async function openEmbeddedDatabase(folder?: string): Promise<Database> {
   const unlock = folder ? await lockFolder(folder) : undefined;
-  const engine = await PGlite.create(folder);
+  const engine = await PGlite.create(folder ? { dataDir: folder } : { loadDataDir: await blankCluster() });
   await engine.exec(`set timezone = 'Asia/Tokyo'`);
   const db = drizzle(engine, DRIZZLE_OPTIONS);
   await migrate(db, { migrationsFolder: MIGRATIONS_FOLDER });
