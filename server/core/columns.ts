@@ -36,8 +36,6 @@ export const moment = customType<{ data: Moment; driverData: string }>({
   },
 });
 
-export const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
-
 export const randomId = sql`gen_random_uuid()::text`;
 
 export function isBetween(column: AnyPgColumn, least: number, most: number): SQL {

@@ -47,6 +47,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: corner.pill,
     borderWidth: 1,
     borderColor: palette.hairline,
+    backgroundColor: palette.raised,
   },
   selected: { backgroundColor: palette.tints.blue.ground, borderColor: palette.tints.blue.ground },
   label: { flexShrink: 1 },
