@@ -85,7 +85,7 @@ const styles = StyleSheet.create({ masthead: { paddingHorizontal: gutter, paddin
 const useText = defineTexts({
   headline: { ja: '毎日かよえる学校が、\nひと目でわかる。', en: 'Find the schools\nwithin daily reach.' },
   promise: {
-    ja: '最寄り駅からの通学時間で、首都圏の中学校をさがす、比べる。説明会の予約も逃しません。',
+    ja: '通学時間でさがす、首都圏の中学受験。\n説明会の予約も逃しません。',
     en: 'Compare junior high schools around Tokyo by the real commute, and never miss a booking.',
   },
   email: { ja: 'メールアドレス', en: 'E-mail address' },

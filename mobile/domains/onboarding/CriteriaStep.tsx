@@ -2,6 +2,7 @@ import type { Station } from '@kayoeru/contract/station';
 import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
 import { ActionButton, FailureNotice, ListRow, RowGroup, Screen, Section } from '@/components';
+import { useHardwareBack } from '@/core/hardware-back';
 import { useCommonText } from '@/core/text/common';
 import { defineTexts } from '@/core/text/texts';
 import { CRITERIA, type Criteria, CriterionField } from '../profile/CriterionField';
@@ -23,6 +24,7 @@ export function CriteriaStep({ station, criteria, onChange, onBack }: Props): Re
   const [save, { isLoading, error }] = profileApi.useChangeViewpointMutation();
   const finish = (): void => void save({ ...criteria, homeStationId: station.id });
   const back = { label: common('back'), onPress: onBack };
+  useHardwareBack(onBack);
   return (
     <Screen
       header={<StepHeader step={2} title={t('title')} lead={t('lead')} action={back} />}

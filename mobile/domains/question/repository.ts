@@ -12,6 +12,7 @@ import { z } from 'zod';
 import { api, keptOffline } from '@/core/network/api';
 import { path } from '@/core/network/client';
 import { defineRemembered } from '@/core/store/remembered';
+import type { AppDispatch } from '@/core/store/state';
 
 // A refusal refreshes the lists too, since it shows that they were out of date.
 export const questionApi = api.injectEndpoints({
@@ -21,10 +22,12 @@ export const questionApi = api.injectEndpoints({
     inbox: build.query<Inbox, void>({ query: () => ({ url: '/teacher/inbox' }), providesTags: ['Question'] }),
     askQuestion: build.mutation<Question, NewQuestion>({
       query: (data) => ({ url: '/questions', method: 'POST', data }),
+      onQueryStarted: listAtOnce,
       invalidatesTags: ['Question'],
     }),
     withdrawQuestion: build.mutation<Question, string>({
       query: (id) => ({ url: path`/questions/${id}/withdraw`, method: 'POST' }),
+      onQueryStarted: listAtOnce,
       invalidatesTags: ['Question'],
     }),
     answerQuestion: build.mutation<Question, AnswerForm & { id: string }>({
@@ -37,6 +40,22 @@ export const questionApi = api.injectEndpoints({
     }),
   }),
 });
+
+/** Puts a question that the server has just returned into the user's list, ahead of the list's refresh. */
+async function listAtOnce(
+  _: unknown,
+  { dispatch, queryFulfilled }: { dispatch: AppDispatch; queryFulfilled: Promise<{ data: Question }> },
+): Promise<void> {
+  const question = (await queryFulfilled.catch(() => null))?.data;
+  if (!question) return;
+  dispatch(
+    questionApi.util.updateQueryData('questions', undefined, ({ questions }) => {
+      const place = questions.findIndex(({ id }) => id === question.id);
+      if (place < 0) questions.unshift(question);
+      else questions[place] = question;
+    }),
+  );
+}
 
 /** It belongs to no teacher, so that a question that one refuses can go to another. */
 export const questionDraft = defineRemembered(

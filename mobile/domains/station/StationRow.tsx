@@ -25,19 +25,19 @@ export function StationRow({ station, metres, onPick }: Props): ReactNode {
   return (
     <Touchable onPress={() => onPick(station)} style={styles.row}>
       <Row align="baseline">
-        <Row grow wrap gap="none" align="baseline" style={styles.flow}>
+        <View style={[styles.flow, styles.names]}>
           <Text variant="heading" style={styles.shrink}>
             {station.name}
           </Text>
           <Text variant="caption" tone="muted" style={styles.shrink}>
             {reading}
           </Text>
-        </Row>
+        </View>
         <Text variant="small" tone="muted">
           {metres === undefined ? prefectureName(station.prefecture) : `${(metres / 1000).toFixed(1)} km`}
         </Text>
       </Row>
-      <Row wrap gap="none" style={styles.flow}>
+      <View style={styles.flow}>
         {station.lines.slice(0, MOST_LINES_NAMED).map(({ name, color }, place) => (
           <Row key={place} gap="xs" style={styles.shrink}>
             <View style={[styles.dot, { backgroundColor: color ?? outline }]} />
@@ -51,14 +51,15 @@ export function StationRow({ station, metres, onPick }: Props): ReactNode {
             {t('moreLines', { count: unnamed })}
           </Text>
         )}
-      </Row>
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { gap: space.xxs, padding: space.md },
-  flow: { columnGap: space.sm },
+  flow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  names: { flex: 1, alignItems: 'baseline' },
   shrink: { flexShrink: 1 },
   dot: { width: size.dot, height: size.dot, borderRadius: corner.pill },
 });
