@@ -19,9 +19,15 @@ export function readTeachers(db: Db, filter?: SQL): Promise<Teacher[]> {
     .orderBy(sql`${remaining} = 0`, asc(teachers.alias), asc(teachers.id));
 }
 
-/** Makes others who would take or free one of the teacher's places wait until the transaction ends. */
-export async function lockTeacher(tx: Db, teacherId: string): Promise<void> {
-  await tx.select({ id: teachers.id }).from(teachers).where(eq(teachers.id, teacherId)).for('no key update');
+/**
+ * A transaction that takes or frees places. They run one at a time, since with a lock for each
+ * teacher, two accounts that were deleted together would each wait for the other's.
+ */
+export function changePlaces<Result>(db: Db, change: (tx: Db) => Promise<Result>): Promise<Result> {
+  return db.transaction(async (tx) => {
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('question places'))`);
+    return change(tx);
+  });
 }
 
 export async function writeCapacity(db: Db, userId: string, capacity: number): Promise<void> {
@@ -46,7 +52,7 @@ export async function readQuestions(db: Db, ...filters: [SQL, ...SQL[]]): Promis
 
 type Outcome = { status: 'withdrawn' } | { status: 'answered'; answer: string; answeredAt: Date };
 
-/** Says whether the question was still open. Of two who close it at once, one finds it so. */
+/** Says whether the question was still open. */
 export async function closeQuestion(db: Db, id: string, owner: SQL, outcome: Outcome): Promise<boolean> {
   const closed = await db
     .update(questions)

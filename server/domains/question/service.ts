@@ -5,11 +5,11 @@ import { type Db, onlyRow } from '../../core/database';
 import { Refusal, notFound } from '../../core/refusal';
 import { announceAnswer } from '../notification/announce';
 import { questions, teachers } from './model';
-import { closeQuestion, lockTeacher, readQuestions, readTeachers } from './repository';
+import { changePlaces, closeQuestion, readQuestions, readTeachers } from './repository';
 
 /** The same words to the same teacher are one question, so a submission is safe to repeat. */
 export function askQuestion({ db, clock }: Context, userId: string, asked: NewQuestion): Promise<Question> {
-  return db.transaction(async (tx) => {
+  return changePlaces(db, async (tx) => {
     const readSame = (): Promise<Question[]> =>
       readQuestions(
         tx,
@@ -20,7 +20,6 @@ export function askQuestion({ db, clock }: Context, userId: string, asked: NewQu
         ne(questions.status, 'withdrawn'),
       );
 
-    await lockTeacher(tx, asked.teacherId);
     const [earlier] = await readSame();
     if (earlier) return earlier;
 
@@ -38,14 +37,14 @@ export function askQuestion({ db, clock }: Context, userId: string, asked: NewQu
 
 export async function withdrawQuestion(db: Db, userId: string, id: string): Promise<Question> {
   const isOwn = eq(questions.userId, userId);
-  await closeQuestion(db, id, isOwn, { status: 'withdrawn' });
+  await changePlaces(db, (tx) => closeQuestion(tx, id, isOwn, { status: 'withdrawn' }));
   const question = await requireQuestion(db, id, isOwn);
   if (question.status !== 'withdrawn') throw alreadyClosed(question);
   return question;
 }
 
 export function answerQuestion({ db, clock }: Context, userId: string, id: string, answer: string): Promise<Question> {
-  return db.transaction(async (tx) => {
+  return changePlaces(db, async (tx) => {
     const isOwn = eq(questions.teacherId, (await requireTeacher(tx, userId)).id);
     const wasOpen = await closeQuestion(tx, id, isOwn, { status: 'answered', answer, answeredAt: clock.now() });
     const question = await requireQuestion(tx, id, isOwn);
