@@ -7,7 +7,7 @@ export type Change = Pick<EventChange, 'field' | 'oldValue' | 'newValue'>;
 
 export const EVENT_TYPE_NAMES: Record<EventType, Localized> = {
   info_session: { ja: '説明会', en: 'Info session' },
-  festival: { ja: '文化祭・体育祭', en: 'Festival' },
+  festival: { ja: '文化祭', en: 'Festival' },
   open_campus: { ja: '見学・体験', en: 'Open campus' },
   trial_exam: { ja: '入試体験', en: 'Trial exam' },
   other: { ja: 'その他', en: 'Other' },
