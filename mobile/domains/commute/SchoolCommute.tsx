@@ -1,7 +1,7 @@
 import { type Commute, LONGEST_COMMUTE } from '@kayoeru/contract/commute';
 import type { SchoolDetail } from '@kayoeru/contract/school';
-import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Clock from 'lucide-react-native/icons/clock';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import { type ReactNode, useState } from 'react';
 import { Card, Fact, Notice, Section, Segmented } from '@/components';
@@ -39,7 +39,7 @@ export function SchoolCommute({ school }: { school: SchoolDetail }): ReactNode {
       {choices && <Segmented label={t('title')} options={choices} value={prefersFewer} onChange={setPrefersFewer} />}
       <Card gap="md">
         <RouteTimeline commute={commute} />
-        <Fact quiet icon={Bell}>
+        <Fact quiet icon={Clock}>
           {t(classStart ? 'ownStart' : 'usualStart', { time: commute.startTime })}
         </Fact>
       </Card>

@@ -3,31 +3,29 @@ import type { SchoolDetail } from '@kayoeru/contract/school';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { type ReactNode, useState } from 'react';
-import { Badge, Column, FigureStrip, ListRow, Notice, Row, RowGroup, Section } from '@/components';
+import { Column, FigureStrip, ListRow, Notice, RowGroup, Section, Text } from '@/components';
 import { useCommonText } from '@/core/text/common';
 import { NO_FIGURE } from '@/core/text/format';
 import { defineTexts } from '@/core/text/texts';
 import { useLegWords, useModeName } from '../commute/texts';
-import { tintOf } from './identity';
-import { useScaleName, useSchoolKind, useSchoolWord, useScoreSourceText } from './vocabulary';
+import { useScaleName, useSchoolWord, useScoreSourceText } from './vocabulary';
 
 interface Props {
   school: SchoolDetail;
 }
 
-/** What kind of school it is, and anything that may rule it out. */
-export function SchoolIntro({ school }: Props): ReactNode {
+/** Whatever may rule the school out comes before the rest. */
+export function SchoolCaveats({ school: { note, type } }: Props): ReactNode {
   const t = useText();
-  const word = useSchoolWord();
-  const kindOf = useSchoolKind();
+  if (!note && type === 'private') return null;
   return (
     <Column gap="sm">
-      <Row wrap>
-        <Badge label={kindOf(school)} tint={tintOf(school.id)} />
-        {school.fictional && <Badge label={word('fictional')} />}
-      </Row>
-      {school.note ? <Notice tint="amber" message={school.note} /> : null}
-      {school.type !== 'private' && <Notice message={t('catchment')} />}
+      {note ? <Notice tint="amber" message={note} /> : null}
+      {type !== 'private' && (
+        <Text variant="caption" tone="muted">
+          {t('catchment')}
+        </Text>
+      )}
     </Column>
   );
 }

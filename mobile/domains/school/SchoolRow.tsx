@@ -1,21 +1,16 @@
-import { type CommuteSummary, LONGEST_COMMUTE } from '@kayoeru/contract/commute';
 import type { SchoolSummary } from '@kayoeru/contract/school';
-import BusFront from 'lucide-react-native/icons/bus-front';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import DoorOpen from 'lucide-react-native/icons/door-open';
-import Repeat2 from 'lucide-react-native/icons/repeat-2';
-import TrainFront from 'lucide-react-native/icons/train-front';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Column, Fact, Glyph, Row, Text, Touchable } from '@/components';
+import { Column, Glyph, Row, Text, Touchable } from '@/components';
 import { useCommonText } from '@/core/text/common';
-import { defineTexts } from '@/core/text/texts';
 import { themedStyles } from '@/core/theme/theme';
 import { corner, size, space } from '@/tokens';
+import { CommuteFacts } from '../commute/CommuteFacts';
 import { FavoriteButton } from '../favorite/FavoriteButton';
 import { SchoolTile } from './SchoolTile';
-import { useSchoolKind, useSchoolWord, useScoreSourceText, useTransfersText } from './vocabulary';
+import { useSchoolKind, useSchoolWord, useScoreSourceText } from './vocabulary';
 
 interface Props {
   school: SchoolSummary;
@@ -45,7 +40,9 @@ export function SchoolRow({ school, picked, onPress }: Props): ReactNode {
           </Column>
           <LeadingFigure school={school} />
         </Row>
-        <CommuteFacts commute={school.commute} withMinutes={school.score !== null} />
+        <View style={styles.besideCorner}>
+          <CommuteFacts commute={school.commute} withMinutes={school.score !== null} />
+        </View>
       </Touchable>
       <View style={[styles.corner, picked !== undefined && styles.inert]}>
         {picked === undefined ? (
@@ -82,47 +79,6 @@ function LeadingFigure({ school: { score, scoreSource, commute } }: { school: Sc
   );
 }
 
-function CommuteFacts({ commute, withMinutes }: { commute: CommuteSummary | null; withMinutes: boolean }): ReactNode {
-  const styles = useStyles();
-  const t = useText();
-  const word = useSchoolWord();
-  const common = useCommonText();
-  const transfersText = useTransfersText();
-  if (!commute) {
-    return (
-      <View style={styles.facts}>
-        <Fact quiet icon={TrainFront}>
-          {word('noRoute', { count: LONGEST_COMMUTE })}
-        </Fact>
-      </View>
-    );
-  }
-  const transfers = transfersText(commute.transfers);
-  return (
-    <View style={styles.facts}>
-      {withMinutes && (
-        <Fact quiet icon={TrainFront}>
-          <Text variant="small" bold>
-            {word('minutes', { count: commute.minutes })}
-          </Text>
-          {commute.estimated && ` ${common('estimate')}`}
-        </Fact>
-      )}
-      <Fact quiet icon={commute.endsByBus ? BusFront : Repeat2}>
-        {commute.endsByBus ? t('thenBus', { transfers }) : transfers}
-      </Fact>
-      <Fact quiet icon={DoorOpen}>
-        {t('leaveAt', { time: commute.latestDeparture })}
-      </Fact>
-    </View>
-  );
-}
-
-const useText = defineTexts({
-  thenBus: { ja: '{{transfers}}＋バス', en: '{{transfers}} + bus' },
-  leaveAt: { ja: '{{time}} に出発', en: 'Leave {{time}}' },
-});
-
 const useStyles = themedStyles((palette) => ({
   card: {
     gap: space.sm,
@@ -133,7 +89,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.hairline,
   },
   picked: { borderColor: palette.accent },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, paddingRight: space.xl },
+  besideCorner: { paddingRight: space.xl },
   corner: {
     position: 'absolute',
     right: 0,

@@ -1,9 +1,10 @@
-import type { SchoolDetail } from '@kayoeru/contract/school';
+import type { SchoolDetail, SchoolSummary } from '@kayoeru/contract/school';
 import { router, useLocalSearchParams } from 'expo-router';
 import Globe from 'lucide-react-native/icons/globe';
 import { type ComponentType, type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { BackHeader, Column, Loaded, OfflineNotice, PillTabs, RoundButton, Screen, optionsOf } from '@/components';
+import { useFormats } from '@/core/text/format';
 import { defineTexts } from '@/core/text/texts';
 import { themedStyles } from '@/core/theme/theme';
 import { gutter, space } from '@/tokens';
@@ -21,11 +22,11 @@ import { KeyFigures } from './KeyFigures';
 import { SCHOOL_TABS, type SchoolTab } from './links';
 import { schoolApi } from './repository';
 import { SchoolExams } from './SchoolExams';
-import { NearestStations, SchoolFacts, SchoolIntro, SchoolRatings } from './SchoolOverview';
-import { useSchoolWord } from './vocabulary';
+import { NearestStations, SchoolCaveats, SchoolFacts, SchoolRatings } from './SchoolOverview';
+import { useSchoolKind, useSchoolWord } from './vocabulary';
 
 const PARTS: Record<SchoolTab, ComponentType<{ school: SchoolDetail }>[]> = {
-  overview: [SchoolIntro, SchoolCommute, SchoolRatings, NearestStations, SchoolFacts, SchoolNews, SchoolInterviews],
+  overview: [SchoolCaveats, SchoolCommute, SchoolRatings, NearestStations, SchoolFacts, SchoolNews, SchoolInterviews],
   history: [SchoolHistory],
   exams: [SchoolExams],
   events: [SchoolEvents],
@@ -35,8 +36,6 @@ const PARTS: Record<SchoolTab, ComponentType<{ school: SchoolDetail }>[]> = {
 export function SchoolScreen(): ReactNode {
   const styles = useStyles();
   const t = useText();
-  const word = useSchoolWord();
-  const openLink = useOpenLink();
   const page = useRef<ScrollView>(null);
 
   const params = useLocalSearchParams<{ id: string; tab?: string }>();
@@ -44,22 +43,14 @@ export function SchoolScreen(): ReactNode {
   const remote = schoolApi.useSchoolQuery(params.id);
   const glimpse = useGlimpse(params.id);
   const summary = remote.data ?? glimpse?.school;
-  const site = remote.data?.officialUrl;
 
   function showTab(chosen: SchoolTab): void {
     router.setParams({ tab: chosen });
     page.current?.scrollTo({ y: 0, animated: false });
   }
 
-  const actions = summary && (
-    <>
-      {site && <RoundButton icon={Globe} label={word('officialSite')} onPress={() => openLink(site)} />}
-      <FavoriteButton school={summary} />
-    </>
-  );
-
   return (
-    <Screen scrolls={false} header={<BackHeader title={summary?.name} actions={actions} />}>
+    <Screen scrolls={false} header={<Head school={summary} site={remote.data?.officialUrl} />}>
       <ScrollView ref={page} tabIndex={0} stickyHeaderIndices={[1]} keyboardShouldPersistTaps="handled">
         <View style={styles.figures}>
           {summary && <KeyFigures school={remote.data || glimpse?.hasOwnFigures ? summary : undefined} />}
@@ -82,6 +73,26 @@ export function SchoolScreen(): ReactNode {
         </Column>
       </ScrollView>
     </Screen>
+  );
+}
+
+function Head({ school, site }: { school?: SchoolSummary; site?: string | null }): ReactNode {
+  const word = useSchoolWord();
+  const kindOf = useSchoolKind();
+  const openLink = useOpenLink();
+  const { facts } = useFormats();
+  if (!school) return <BackHeader />;
+  return (
+    <BackHeader
+      title={school.name}
+      subtitle={facts(kindOf(school), school.fictional && word('fictional'))}
+      actions={
+        <>
+          {site && <RoundButton icon={Globe} label={word('officialSite')} onPress={() => openLink(site)} />}
+          <FavoriteButton school={school} />
+        </>
+      }
+    />
   );
 }
 

@@ -55,7 +55,7 @@ export const useSchoolWord = defineTexts({
   returneeExam: { ja: '帰国生入試', en: 'Returnee exam' },
   passRate: { ja: '難関大合格率', en: 'Top-university pass rate' },
   officialSite: { ja: '公式サイトを開く', en: 'Open the official site' },
-  fictional: { ja: '架空の学校', en: 'Fictional' },
+  fictional: { ja: '架空', en: 'Fictional' },
 });
 
 /** 私立・女子・東京都 */

@@ -1,6 +1,6 @@
 import type { SchoolSummary } from '@kayoeru/contract/school';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { gutter, space } from '@/tokens';
 import { SchoolRow } from '../school/SchoolRow';
@@ -18,9 +18,8 @@ interface Props {
 type Item = SchoolSummary | 'noMatches' | 'unknownNotice';
 
 export function ResultList({ results, header, picked, onPress }: Props): ReactNode {
-  const list = useRef<FlashListRef<Item>>(null);
+  // Each search has a list of its own, which starts at the top and has its rows in reading order.
   const search = JSON.stringify({ ...results.query, includeUnknown: undefined });
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, skipFirstItemOffset: true }), [search]);
 
   function contentOf(item: Item): ReactNode {
     if (item === 'noMatches') return <NoMatches results={results} />;
@@ -32,7 +31,7 @@ export function ResultList({ results, header, picked, onPress }: Props): ReactNo
 
   return (
     <FlashList
-      ref={list}
+      key={search}
       data={itemsOf(results)}
       keyExtractor={(item) => (typeof item === 'string' ? item : `school ${item.id}`)}
       getItemType={(item) => (typeof item === 'string' ? item : 'school')}

@@ -1,10 +1,8 @@
-import type { CommuteSummary } from '@kayoeru/contract/commute';
 import { type ExamSession, type ExamSubject, type ScoreScale, type Sex, seasonOf } from '@kayoeru/contract/exam';
 import type { ScoreRecord } from '@kayoeru/contract/history';
 import { type Rating, type SchoolSummary, appliesToChild } from '@kayoeru/contract/school';
 import type { ExamDateChoice } from '@kayoeru/contract/search';
-import type { Day } from '@kayoeru/contract/time';
-import { sortBy } from 'es-toolkit';
+import { pick, sortBy } from 'es-toolkit';
 import { choiceOf } from './exam-dates';
 import type { School } from './school';
 
@@ -15,8 +13,12 @@ export interface Applicant {
   returnee: boolean;
 }
 
+/** A school's row, but for the commute. Searches share these objects, so each is encoded once. */
+export type Listing = Omit<SchoolSummary, 'commute'>;
+
 export interface OpenSitting {
-  rating: Rating | null;
+  /** The row with this sitting's score. */
+  listing: Listing;
   /** The choices of the date filter that find it. Empty for a past season's, whose next date is not known. */
   dates: ExamDateChoice[];
   subjects: ExamSubject[];
@@ -27,9 +29,11 @@ export interface Prospect {
   school: School;
   /** Highest score first. A school with no sitting for the applicant has one of which only the score may be known. */
   sittings: OpenSitting[];
-  rating: Rating | null;
-  firstExamDate: Day | null;
+  highest: Listing;
+  unrated: Listing;
 }
+
+const LISTED = ['id', 'name', 'shortName', 'fictional', 'lat', 'lng', 'prefecture', 'type', 'gender'] as const;
 
 export function prospectOf(school: School, { scale, sex, returnee }: Applicant, season: number | null): Prospect {
   const isForChild = appliesToChild(sex, school.gender);
@@ -39,20 +43,19 @@ export function prospectOf(school: School, { scale, sex, returnee }: Applicant, 
   const history = school.scoreHistory.filter((record) => record.scale === scale && isForChild(record));
   const fallback = open.some(({ scores }) => scale in scores) ? null : newestRating(history, sex);
 
+  const firstExamDate = open.find((sitting) => !sitting.returnee && isCurrent(sitting))?.date ?? null;
+  const unrated: Listing = { ...pick(school, LISTED), firstExamDate, score: null, scoreSource: null };
+  const listingWith = (rating: Rating | null): Listing =>
+    rating ? { ...unrated, score: rating.score, scoreSource: rating.source } : unrated;
+
   const known = open.map((sitting) => ({
-    rating: ratingOf(sitting, scale) ?? fallback,
+    listing: listingWith(ratingOf(sitting, scale) ?? fallback),
     dates: isCurrent(sitting) ? [sitting.date, choiceOf(sitting.date)] : [],
     subjects: sitting.subjects,
   }));
-  const sittings = known.length > 0 ? known : [{ rating: fallback, dates: [], subjects: [] }];
-  sittings.sort((a, b) => (b.rating?.score ?? 0) - (a.rating?.score ?? 0));
-
-  return {
-    school,
-    sittings,
-    rating: sittings[0]?.rating ?? null,
-    firstExamDate: open.find((sitting) => !sitting.returnee && isCurrent(sitting))?.date ?? null,
-  };
+  const sittings = known.length > 0 ? known : [{ listing: listingWith(fallback), dates: [], subjects: [] }];
+  sittings.sort((a, b) => (b.listing.score ?? 0) - (a.listing.score ?? 0));
+  return { school, sittings, highest: sittings[0]?.listing ?? unrated, unrated };
 }
 
 function ratingOf({ scores, date, slot, label, sex, returnee }: ExamSession, scale: ScoreScale): Rating | null {
@@ -65,26 +68,4 @@ function newestRating(history: readonly ScoreRecord[], childSex: Sex | null): Ra
   const isOwn = ({ sex }: ScoreRecord): number => Number(childSex !== null && sex === childSex);
   const newest = sortBy(history, ['year', isOwn, 'score']).at(-1);
   return newest ? { score: newest.score, source: { kind: 'history', year: newest.year, sex: newest.sex } } : null;
-}
-
-export function summaryOf(
-  { school, firstExamDate }: Prospect,
-  rating: Rating | null,
-  commute: CommuteSummary | null,
-): SchoolSummary {
-  return {
-    id: school.id,
-    name: school.name,
-    shortName: school.shortName,
-    fictional: school.fictional,
-    lat: school.lat,
-    lng: school.lng,
-    prefecture: school.prefecture,
-    type: school.type,
-    gender: school.gender,
-    score: rating?.score ?? null,
-    scoreSource: rating?.source ?? null,
-    firstExamDate,
-    commute,
-  };
 }

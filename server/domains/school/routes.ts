@@ -1,30 +1,37 @@
+import { constants as zlib } from 'node:zlib';
 import { RecordId } from '@kayoeru/contract/input';
 import { SchoolDetail } from '@kayoeru/contract/school';
 import { SchoolDetailQuery, SchoolQuery, SearchResults } from '@kayoeru/contract/search';
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Api } from '../../core/http';
 import { Refusal, notFound } from '../../core/refusal';
+import { encodeFindings } from '../search/encode';
 import { limitsCommute } from '../search/filters';
 import type { SchoolService } from './service';
+
+// Rows are so alike that the lightest setting still shrinks them eightfold, in a third of the time.
+const LIGHT_COMPRESSION = { zlibOptions: { level: 1 }, brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } } };
 
 export function schoolRoutes(api: Api, schools: SchoolService): void {
   api.get(
     '/schools',
     {
+      compress: LIGHT_COMPRESSION,
       schema: {
         summary: 'Every school that meets the filters. Lists are comma-separated',
         querystring: SchoolQuery,
         response: { 200: SearchResults },
       },
     },
-    ({ user, query }) => {
+    async ({ user, query }, reply: FastifyReply) => {
       if (limitsCommute(query) && !user.homeStationId) {
         throw new Refusal(400, 'no_home_station', {
           en: 'Choose a home station before filtering by commute.',
           ja: '通学の条件で絞り込むには、最寄り駅を設定してください。',
         });
       }
-      return schools.search(user, query);
+      return reply.type('application/json; charset=utf-8').send(encodeFindings(await schools.search(user, query)));
     },
   );
 

@@ -1,20 +1,20 @@
 import { MOST_TRANSFERS } from '@kayoeru/contract/commute';
 import { SCORE_SCALES, type ScoreScale } from '@kayoeru/contract/exam';
 import type { SchoolDetail, SchoolSummary } from '@kayoeru/contract/school';
-import type { SchoolQuery, SearchResults } from '@kayoeru/contract/search';
+import type { SchoolQuery } from '@kayoeru/contract/search';
 import type { Context } from '../../core/context';
 import { liveView } from '../../core/live-view';
 import type { CommuteService, CommutesFrom } from '../commute/service';
 import { graduatingClasses, placementHistories, scoreHistories } from '../history/model';
 import type { User } from '../profile/model';
-import { searchSchools } from '../search/search';
+import { type Findings, searchSchools } from '../search/search';
 import { type Catalogue, buildCatalogue } from './catalogue';
 import { examSessions, schools } from './model';
-import { type Prospect, summaryOf } from './prospect';
+import type { Prospect } from './prospect';
 import { readSchools } from './repository';
 
 export interface SchoolService {
-  search(user: User, query: SchoolQuery): Promise<SearchResults>;
+  search(user: User, query: SchoolQuery): Promise<Findings>;
   detail(user: User, schoolId: string, maxTransfers?: number): Promise<SchoolDetail | undefined>;
   /** Looks schools up as this user sees them outside search. */
   summariesFor(user: User): Promise<(schoolId: string) => SchoolSummary | undefined>;
@@ -46,7 +46,7 @@ export async function openSchoolService(context: Context, commuteService: Commut
       const commute = commutes.routeTo(schoolId, maxTransfers);
       return {
         ...prospect.school,
-        ...summaryOf(prospect, prospect.rating, commute),
+        ...prospect.highest,
         ratings: ratingsOf(catalogue, user, schoolId),
         stationIds: [...new Set(stations.map(({ stationId }) => stationId))],
         stations,
@@ -59,7 +59,7 @@ export async function openSchoolService(context: Context, commuteService: Commut
       const [catalogue, commutes] = await viewOf(user);
       return (schoolId) => {
         const prospect = lookUp(catalogue, user, schoolId);
-        return prospect && summaryOf(prospect, prospect.rating, commutes.summaryTo(schoolId, MOST_TRANSFERS));
+        return prospect && { ...prospect.highest, commute: commutes.summaryTo(schoolId, MOST_TRANSFERS) };
       };
     },
   };
@@ -77,8 +77,8 @@ function lookUp(
 function ratingsOf(catalogue: Catalogue, user: User, id: string): SchoolDetail['ratings'] {
   return Object.fromEntries(
     SCORE_SCALES.flatMap((scale) => {
-      const rating = lookUp(catalogue, user, id, scale)?.rating;
-      return rating ? [[scale, rating]] : [];
+      const { score, scoreSource: source } = lookUp(catalogue, user, id, scale)?.highest ?? {};
+      return source ? [[scale, { score, source }]] : [];
     }),
   );
 }

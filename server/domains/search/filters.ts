@@ -1,7 +1,6 @@
 import { BAND_MINUTES, type CommuteSummary } from '@kayoeru/contract/commute';
-import type { Rating } from '@kayoeru/contract/school';
 import type { SchoolQuery } from '@kayoeru/contract/search';
-import type { OpenSitting } from '../school/prospect';
+import type { Listing, OpenSitting, Prospect } from '../school/prospect';
 import type { School } from '../school/school';
 import { FAILS, MEETS, type Verdict, both, hasAnyOf, isOneOf, isTrue, isWithin } from './verdict';
 
@@ -13,11 +12,11 @@ export function judgeFacts(school: School, query: SchoolQuery): Verdict {
   return both(both(kind, place), both(results, returnees));
 }
 
-/** One sitting must meet the date, subject and score filters together. The rating is the highest such sitting's. */
+/** One sitting must meet the date, subject and score filters together. The listing is the highest such sitting's. */
 export function judgeSittings(
-  sittings: readonly OpenSitting[],
+  { sittings, unrated }: Prospect,
   { examDates, subjects, minScore, maxScore }: SchoolQuery,
-): { verdict: Verdict; rating: Rating | null } {
+): { verdict: Verdict; listing: Listing } {
   const fitOf = (sitting: OpenSitting): Verdict =>
     both(hasAnyOf(sitting.dates, examDates), hasAnyOf(sitting.subjects, subjects));
   let fit: Verdict = FAILS;
@@ -26,11 +25,11 @@ export function judgeSittings(
   // The score is unknown only if none of the sittings that fit has one.
   let score = isWithin(null, minScore, maxScore);
   for (const sitting of sittings) {
-    if (!sitting.rating || fitOf(sitting) !== fit) continue;
-    score = isWithin(sitting.rating.score, minScore, maxScore);
-    if (score === MEETS) return { verdict: fit, rating: sitting.rating };
+    if (sitting.listing.score === null || fitOf(sitting) !== fit) continue;
+    score = isWithin(sitting.listing.score, minScore, maxScore);
+    if (score === MEETS) return { verdict: fit, listing: sitting.listing };
   }
-  return { verdict: both(fit, score), rating: null };
+  return { verdict: both(fit, score), listing: unrated };
 }
 
 export function limitsCommute({ maxMinutes, maxTransfers, departAfter }: SchoolQuery): boolean {

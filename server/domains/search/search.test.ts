@@ -1,11 +1,12 @@
 import { type CommuteSummary, latestDeparture } from '@kayoeru/contract/commute';
 import { EXAM_SUBJECTS, type Sex } from '@kayoeru/contract/exam';
-import { FILTERS, type SchoolQuery, withoutFilters } from '@kayoeru/contract/search';
+import { FILTERS, type SchoolQuery, SearchResults, withoutFilters } from '@kayoeru/contract/search';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { buildCatalogue } from '../school/catalogue';
 import type { ExamSessionRow, SchoolRow } from '../school/model';
 import type { SchoolRows } from '../school/school';
+import { encodeFindings } from './encode';
 import { searchSchools } from './search';
 
 interface Sketch extends Partial<SchoolRow> {
@@ -45,7 +46,8 @@ function among(sketches: Record<string, Sketch>) {
     };
   }
   return (query: SchoolQuery = {}, sex: Sex | null = null) => {
-    const results = searchSchools(catalogue, { scale: 'sapix', sex, commutes: { summaryTo } }, query);
+    const findings = searchSchools(catalogue, { scale: 'sapix', sex, commutes: { summaryTo } }, query);
+    const results = SearchResults.parse(JSON.parse(encodeFindings(findings).toString()));
     return { ...results, ids: results.schools.map(({ id }) => id), scores: results.schools.map(({ score }) => score) };
   };
 }

@@ -1,6 +1,5 @@
-import { LONGEST_COMMUTE, MOST_TRANSFERS } from '@kayoeru/contract/commute';
+import { type CommuteSummary, LONGEST_COMMUTE, MOST_TRANSFERS } from '@kayoeru/contract/commute';
 import type { ScoreScale, Sex } from '@kayoeru/contract/exam';
-import type { SchoolSummary } from '@kayoeru/contract/school';
 import {
   FILTERS,
   type SchoolQuery,
@@ -12,7 +11,8 @@ import {
 import { maxBy } from 'es-toolkit';
 import type { CommutesFrom } from '../commute/service';
 import type { Catalogue } from '../school/catalogue';
-import { summaryOf } from '../school/prospect';
+import type { Listing } from '../school/prospect';
+import type { School } from '../school/school';
 import { judgeFacts, judgeSittings, reachOf } from './filters';
 import { FAILS, MEETS, both } from './verdict';
 
@@ -23,59 +23,66 @@ export interface Searcher {
   commutes: Pick<CommutesFrom, 'summaryTo'>;
 }
 
-export function searchSchools(catalogue: Catalogue, searcher: Searcher, query: SchoolQuery): SearchResults {
-  const { sure, unknown } = sift(catalogue, searcher, query);
+export interface Match {
+  listing: Listing;
+  commute: CommuteSummary | null;
+}
+
+export type Findings = Omit<SearchResults, 'schools' | 'band'> & Record<'schools' | 'band', Match[]>;
+
+export function searchSchools(catalogue: Catalogue, searcher: Searcher, query: SchoolQuery): Findings {
+  const named = new Set(query.q ? catalogue.named(query.q) : []);
+  const siftBy = (filters: SchoolQuery): Sifted => sift(catalogue, searcher, filters, named);
+  const { sure, unknown } = siftBy(query);
   const order = ORDERS[query.sort ?? 'score'];
-  const list = (reach: keyof Found): SchoolSummary[] =>
+  const list = (reach: keyof Found): Match[] =>
     sure[reach].sort(order).concat(query.includeUnknown ? unknown[reach].sort(order) : []);
   return {
     schools: list('within'),
     band: list('band'),
     unknownCount: unknown.within.length,
-    relaxation: sure.within.length === 0 ? bestRelaxation(catalogue, searcher, query) : null,
+    relaxation: sure.within.length === 0 ? bestRelaxation(query, siftBy) : null,
     scale: searcher.scale,
     examDates: catalogue.examDates,
   };
 }
 
-type Found = Record<'within' | 'band', SchoolSummary[]>;
+type Found = Record<'within' | 'band', Match[]>;
+type Sifted = Record<'sure' | 'unknown', Found>;
 
-function sift(
-  catalogue: Catalogue,
-  { scale, sex, commutes }: Searcher,
-  query: SchoolQuery,
-): Record<'sure' | 'unknown', Found> {
+function sift(catalogue: Catalogue, searcher: Searcher, query: SchoolQuery, named: ReadonlySet<School>): Sifted {
+  const { scale, sex, commutes } = searcher;
   const sure: Found = { within: [], band: [] };
   const unknown: Found = { within: [], band: [] };
-  const named = query.q ? new Set(catalogue.named(query.q)) : null;
 
   for (const prospect of catalogue.prospectsFor({ scale, sex, returnee: query.returnee ?? false }).values()) {
-    const { school, sittings } = prospect;
-    const facts = named?.has(school) === false ? FAILS : judgeFacts(school, query);
+    const { school } = prospect;
+    const facts = query.q && !named.has(school) ? FAILS : judgeFacts(school, query);
     if (facts === FAILS) continue;
-    const { verdict, rating } = judgeSittings(sittings, query);
+    const { verdict, listing } = judgeSittings(prospect, query);
     if (verdict === FAILS) continue;
     const commute = commutes.summaryTo(school.id, query.maxTransfers ?? MOST_TRANSFERS);
     const reach = reachOf(commute, query);
     if (reach === 'beyond') continue;
-    (both(facts, verdict) === MEETS ? sure : unknown)[reach].push(summaryOf(prospect, rating, commute));
+    const found = both(facts, verdict) === MEETS ? sure : unknown;
+    found[reach].push({ listing, commute });
   }
   return { sure, unknown };
 }
 
-function bestRelaxation(catalogue: Catalogue, searcher: Searcher, query: SchoolQuery): SearchResults['relaxation'] {
+function bestRelaxation(query: SchoolQuery, siftBy: (query: SchoolQuery) => Sifted): SearchResults['relaxation'] {
   const relaxations = FILTERS.filter((filter) => isFilterSet(query, filter)).map((filter) => ({
     filter,
-    count: sift(catalogue, searcher, withoutFilters(query, [filter])).sure.within.length,
+    count: siftBy(withoutFilters(query, [filter])).sure.within.length,
   }));
   const best = maxBy(relaxations, ({ count }) => count);
   return best?.count ? best : null;
 }
 
-type Order = (a: SchoolSummary, b: SchoolSummary) => number;
+type Order = (a: Match, b: Match) => number;
 
 const NO_ROUTE = LONGEST_COMMUTE + 1;
-const byScore: Order = (a, b) => (b.score ?? 0) - (a.score ?? 0);
+const byScore: Order = (a, b) => (b.listing.score ?? 0) - (a.listing.score ?? 0);
 const byMinutes: Order = (a, b) => (a.commute?.minutes ?? NO_ROUTE) - (b.commute?.minutes ?? NO_ROUTE);
 
 const ORDERS: Record<SearchSort, Order> = {
