@@ -24,14 +24,14 @@ export function schoolRoutes(api: Api, schools: SchoolService): void {
         response: { 200: SearchResults },
       },
     },
-    async ({ user, query }, reply: FastifyReply) => {
+    async ({ user, query }, reply) => {
       if (limitsCommute(query) && !user.homeStationId) {
         throw new Refusal(400, 'no_home_station', {
           en: 'Choose a home station before filtering by commute.',
           ja: '通学の条件で絞り込むには、最寄り駅を設定してください。',
         });
       }
-      return reply.type('application/json; charset=utf-8').send(encodeFindings(await schools.search(user, query)));
+      return sendEncoded(reply, encodeFindings(await schools.search(user, query)));
     },
   );
 
@@ -51,4 +51,8 @@ export function schoolRoutes(api: Api, schools: SchoolService): void {
       return school;
     },
   );
+}
+
+function sendEncoded(reply: FastifyReply, json: Buffer): FastifyReply {
+  return reply.type('application/json; charset=utf-8').send(json);
 }

@@ -2,7 +2,7 @@ import { BAND_MINUTES, type CommuteSummary } from '@kayoeru/contract/commute';
 import type { SchoolQuery } from '@kayoeru/contract/search';
 import type { Listing, OpenSitting, Prospect } from '../school/prospect';
 import type { School } from '../school/school';
-import { FAILS, MEETS, type Verdict, both, hasAnyOf, isOneOf, isTrue, isWithin } from './verdict';
+import { FAILS, MEETS, type Verdict, both, either, hasAnyOf, isOneOf, isTrue, isWithin } from './verdict';
 
 export function judgeFacts(school: School, query: SchoolQuery): Verdict {
   const kind = both(isOneOf(school.type, query.types), isOneOf(school.gender, query.genders));
@@ -15,21 +15,24 @@ export function judgeFacts(school: School, query: SchoolQuery): Verdict {
 /** One sitting must meet the date, subject and score filters together. The listing is the highest such sitting's. */
 export function judgeSittings(
   { sittings, unrated }: Prospect,
-  { examDates, subjects, minScore, maxScore }: SchoolQuery,
+  query: SchoolQuery,
 ): { verdict: Verdict; listing: Listing } {
-  const fitOf = (sitting: OpenSitting): Verdict =>
-    both(hasAnyOf(sitting.dates, examDates), hasAnyOf(sitting.subjects, subjects));
   let fit: Verdict = FAILS;
-  for (const sitting of sittings) if (fitOf(sitting) > fit) fit = fitOf(sitting);
+  for (const sitting of sittings) fit = either(fit, fitOf(sitting, query));
 
   // The score is unknown only if none of the sittings that fit has one.
-  let score = isWithin(null, minScore, maxScore);
+  let score = isWithin(null, query.minScore, query.maxScore);
   for (const sitting of sittings) {
-    if (sitting.listing.score === null || fitOf(sitting) !== fit) continue;
-    score = isWithin(sitting.listing.score, minScore, maxScore);
-    if (score === MEETS) return { verdict: fit, listing: sitting.listing };
+    const { listing } = sitting;
+    if (listing.score === null || fitOf(sitting, query) !== fit) continue;
+    score = isWithin(listing.score, query.minScore, query.maxScore);
+    if (score === MEETS) return { verdict: fit, listing };
   }
   return { verdict: both(fit, score), listing: unrated };
+}
+
+function fitOf({ dates, subjects }: OpenSitting, query: SchoolQuery): Verdict {
+  return both(hasAnyOf(dates, query.examDates), hasAnyOf(subjects, query.subjects));
 }
 
 export function limitsCommute({ maxMinutes, maxTransfers, departAfter }: SchoolQuery): boolean {

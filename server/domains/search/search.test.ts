@@ -21,7 +21,7 @@ const KIND = { type: 'private', gender: 'coed', hasReturneeExam: null, topUniPas
 const SITTING = { id: '', date: '2027-02-01', label: '', slot: null, sex: null, returnee: false };
 const UNRATED = { yotsuya: null, nichinoken: null, shutoken: null, sapix: null };
 
-function rowsOf([id, { sittings = [], history = [], minutes: _, ...fields }]: [string, Sketch]): SchoolRows {
+function rowsOf([id, { sittings = [], history = [], ...fields }]: [string, Sketch]): SchoolRows {
   return {
     school: { id, name: id, ...UNKNOWNS, ...PLACE, ...KIND, ...fields },
     sittings: sittings.map((sitting) => ({ ...SITTING, ...UNRATED, schoolId: id, subjects: ['four'], ...sitting })),

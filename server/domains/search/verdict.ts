@@ -8,6 +8,10 @@ export function both(one: Verdict, other: Verdict): Verdict {
   return one < other ? one : other;
 }
 
+export function either(one: Verdict, other: Verdict): Verdict {
+  return one > other ? one : other;
+}
+
 export function isTrue(fact: boolean | null): Verdict {
   if (fact === null) return UNKNOWN;
   return fact ? MEETS : FAILS;
