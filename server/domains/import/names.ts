@@ -4,17 +4,25 @@ import { type Comparison, type Listing, type NameIndex, indexNames } from './dir
 const BY_ID: Comparison = { listed: ({ id }) => [id], key: (id) => id.normalize('NFKC') };
 const BY_NAME: Comparison = { listed: ({ name }) => [name], key: spellingKey };
 
-const STAGE =
-  /(?:高等学校|高校)?(?:附属)?(?:中学校?|中等(?:教育学校|学部|部|科)?|中学部|普通部|中)(?:高等学校|高等部|高校|高)?$/;
-const FOUNDER = /^.{1,5}?([都県市区]立)/;
+const JUNIOR = '(?:中学校?|中等(?:教育学校|学部|部|科)?|中学部|普通部|中)';
+// Tables of university places name the high school that a junior high leads to.
+const SENIOR = '(?:高等学校|高等部|高校)';
+const STAGE = new RegExp(`(?:(?:${SENIOR}(?:附属)?)?${JUNIOR}(?:${SENIOR}|高)?|${SENIOR}(?:附属)?)$`);
 
 /** What is left of a school's name when people shorten it: 筑波大学附属駒場中学校 and 筑波大駒場 agree. */
 function schoolStem(name: string): string {
   return spellingKey(name)
     .replaceAll('付属', '附属')
     .replace(STAGE, '')
-    .replace(/^私立|[附系]属/g, '')
+    .replace(/^私立|^.+系属|附属|義塾|学校$/g, '')
     .replaceAll('大学', '大');
+}
+
+/** 東京都立小石川 is also 都立小石川 and 小石川. But 浦和 is not さいたま市立浦和: a bare name is the prefecture's school. */
+function withShorterFounder(name: string): string[] {
+  const [, founder, rest] = /^.{1,5}?([都県市区]立)(.+)/.exec(name) ?? [];
+  if (!founder || !rest) return [];
+  return /[都県]/.test(founder) || rest.endsWith('中等教育学校') ? [founder + rest, rest] : [founder + rest];
 }
 
 export function indexSchools(schools: readonly Listing[]): NameIndex {
@@ -22,9 +30,9 @@ export function indexSchools(schools: readonly Listing[]): NameIndex {
     BY_ID,
     BY_NAME,
     { listed: ({ shortName }) => [shortName], key: spellingKey },
-    { listed: ({ name, shortName }) => [name, shortName], key: schoolStem },
-    // 東京都立小石川 is also 都立小石川 and 小石川.
-    { listed: ({ name }) => [name?.replace(FOUNDER, '$1'), name?.replace(FOUNDER, '')], key: schoolStem },
+    // A short name keeps its own ending: 慶應中等部 does not lay claim to 慶應.
+    { listed: ({ name, shortName }) => [name, shortName && `${shortName}中`], key: schoolStem },
+    { listed: ({ name }) => withShorterFounder(name ?? ''), key: schoolStem },
   ]);
 }
 

@@ -7,8 +7,9 @@ import { type Entry, column, defineTable } from '../table';
 import { period, year } from '../values/dates';
 import type { Kind } from '../values/kind';
 import { deviationScore } from '../values/numbers';
+import { examSubjects } from '../values/subjects';
 import { phrase } from '../values/text';
-import { examSlot, examSubjects, scale, sex, yesOrNo } from '../values/words';
+import { examSlot, scale, sex, yesOrNo } from '../values/words';
 import { SCALE_HEADINGS, SCHOOL_COLUMNS, SCORE_HEADINGS, SEX_HEADINGS, YEAR_HEADINGS } from './common';
 
 /** The year in whose April those who sit an exam on this day enter the school. */

@@ -57,7 +57,7 @@ export const placementsTable = defineTable({
   async plan(entries, plan) {
     const rows = entries.map((entry) => {
       const label = entry.university ?? entry.category ?? '';
-      const row = { category: null, university: null, ...entry };
+      const row = { university: null, ...entry };
       // With years across the columns, the graduates and the total are rows among the universities.
       if (graduates.headings.includes(label)) return { ...row, count: undefined, graduates: entry.count };
       if (label && !isTotal(label)) return row;
@@ -67,6 +67,8 @@ export const placementsTable = defineTable({
     await merge(plan, placementHistories, rows, {
       key: ['schoolId', 'year', 'category', 'university'],
       figure: 'count',
+      // A university that is put under another category must not be counted twice.
+      likenesses: [{ of: (row) => [row.schoolId, row.year, row.university ?? row.category] }],
     });
     await merge(plan, graduatingClasses, rows, { key: ['schoolId', 'year'], figure: 'graduates' });
   },

@@ -11,7 +11,8 @@ const LONGEST = 200;
 
 /** Spells out what a spreadsheet leaves of a date or time that has lost its format: 46419, 0.34375, 20270201. */
 function spellOut(written: string): string {
-  const text = toPlainText(written);
+  // Programs write a bare day with a time of 00:00:00.
+  const text = toPlainText(written).replace(/[ T]0?0:00:00$/, '');
   if (!/^(?:[3-6]\d{4}(?:\.\d+)?|0\.\d+)$/.test(text)) return text.replace(/^(20\d\d)(\d\d)(\d\d)$/, '$1-$2-$3');
   const minutes = Math.round(Number(text) * MINUTES_A_DAY);
   const days = Math.floor(minutes / MINUTES_A_DAY);
@@ -60,13 +61,13 @@ export function clockTime(earliest: ClockTime, latest: ClockTime): PlainKind<Clo
   };
 }
 
-const YEAR =
-  /^(?:(\d{4})(?:\.0+)?|(令和|平成|[RH]) ?(元|\d\d?)) ?(?:\([^)]{2,8}\))?(?:年度?)? ?(?:入試|春|3月卒業?|卒業?)?$/i;
+const YEAR = /^(?:(\d{4})(?:\.0+)?|(令和|平成|[RH]) ?(元|\d\d?)) ?(?:年度?)? ?(?:入試|春|3月卒業?|卒業?)?$/i;
 
 export const year: PlainKind<number> = {
   expected: 'a year such as 2027 or 令和9年',
   read: (text) => {
-    const [, western, era, count] = YEAR.exec(text.normalize('NFKC').replace(/^(\d),/, '$1')) ?? [];
+    const [, western, era, count] =
+      YEAR.exec(text.normalize('NFKC').replace(/^(\d),| ?\((?:令和|平成|[RH]|20)[\d元年度 ]+\)/g, '$1')) ?? [];
     const value = era && count ? yearOfEra(era, count) : Number(western);
     return value >= 1950 && value <= 2100 ? value : undefined;
   },

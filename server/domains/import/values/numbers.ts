@@ -2,6 +2,8 @@ import type { Kind } from './kind';
 
 const DECIMAL = /^\+?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?$/i;
 const GROUPED = /^[1-9]\d{0,2}(?:[, ]\d{3})+(?:\.\d+)?$/;
+// NFKC on the whole text would turn a footnote's mark, as in 12①, into a digit.
+const WIDE = /[！-～\s]+/g;
 const LONGEST = 40;
 
 /** 1,062 may be a thousand or, with decimal commas, about one. No column's range admits both. */
@@ -17,7 +19,9 @@ function numberKind(expected: string, fits: (value: number) => boolean, units: s
     expected,
     read: (text, { hasDecimalCommas }) => {
       if (text.length > LONGEST) return undefined;
-      return readingsOf(text.normalize('NFKC').replace(unit, ''), hasDecimalCommas).find(fits);
+      return readingsOf(text.replace(WIDE, (run) => run.normalize('NFKC')).replace(unit, ''), hasDecimalCommas).find(
+        fits,
+      );
     },
   };
 }

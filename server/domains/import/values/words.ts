@@ -1,12 +1,11 @@
 import type { CapacityStatus, EventType } from '@kayoeru/contract/event';
-import { EXAM_SUBJECTS, type ExamSlot, type ExamSubject, type ScoreScale, type Sex } from '@kayoeru/contract/exam';
+import type { ExamSlot, ScoreScale, Sex } from '@kayoeru/contract/exam';
 import type { Prefecture } from '@kayoeru/contract/geography';
 import type { Gender, SchoolType } from '@kayoeru/contract/school';
 import { memoize } from 'es-toolkit';
 import { spellingKey } from '../../../core/search-key';
 import { eventTypeOf } from '../../page/event-type';
 import type { PlainKind } from './kind';
-import { splitList } from './text';
 
 /** One of some values, written as itself or as any of its words, which spaces separate. */
 export function oneOf<Value extends string>(words: Record<Value, string>): PlainKind<Value> {
@@ -66,23 +65,6 @@ export const scale = oneOf<ScoreScale>({
 });
 
 export const examSlot = oneOf<ExamSlot>({ am: '午前 午前入試 morning', pm: '午後 午後入試 afternoon' });
-
-const examSubject = oneOf<ExamSubject>({
-  two: '2科 2 2科目 2教科 二科 国算 2-subject',
-  four: '4科 4 4科目 4教科 四科 国算理社 国算社理 4-subject',
-  aptitude: '適性検査 適性検査型 適性 適性型 適検',
-  other: 'その他 他 1科 1科目 1教科 3科 3科目 3教科 算数1科 国語1科 英語1科 英語 面接 作文 思考力 プレゼン',
-});
-
-export const examSubjects: PlainKind<ExamSubject[]> = {
-  expected: `${examSubject.expected}, or several with /`,
-  read: (text) => {
-    const separated = text.normalize('NFKC').replace(/または|又は|\bor\b|\(?選択\)?|(?<=科目?) ?(?=\d)/g, '/');
-    const named = splitList(separated).map((item) => examSubject.read(item));
-    if (named.length === 0 || named.includes(undefined)) return undefined;
-    return EXAM_SUBJECTS.filter((subject) => named.includes(subject));
-  },
-};
 
 const namedEventType = oneOf<EventType>({
   info_session: '説明会',
