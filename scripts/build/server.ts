@@ -1,14 +1,20 @@
-import { rm } from 'node:fs/promises';
-import { build } from 'esbuild';
+import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { type OutputFile, build } from 'esbuild';
 import manifest from '../../package.json' with { type: 'json' };
+import { SERVER_SOURCES_FILE } from '../freshness.mjs';
 
 const FOLDER = 'dist/server';
+const ENTRY = 'kayoeru.js';
 
-/** Bundles the workspaces into the `kayoeru` command, so that a package of the root needs none of them. */
-export async function buildServer(): Promise<void> {
-  await rm(FOLDER, { recursive: true, force: true });
-  await build({
-    entryPoints: { kayoeru: 'server/cli/main.ts' },
+/**
+ * Bundles the workspaces into the `kayoeru` command, so that a package of the root needs none of them.
+ * A running command may yet load a chunk of an earlier build, so those stay unless `tidy` is set.
+ */
+export async function buildServer({ tidy = false } = {}): Promise<void> {
+  const { outputFiles, metafile } = await build({
+    entryPoints: { kayoeru: 'server/cli/main.ts', 'school-labels': 'server/domains/download/school-labels.csv' },
+    loader: { '.csv': 'copy' },
     outdir: FOLDER,
     bundle: true,
     splitting: true,
@@ -17,5 +23,24 @@ export async function buildServer(): Promise<void> {
     target: 'node20',
     charset: 'utf8',
     external: Object.keys(manifest.dependencies),
+    metafile: true,
+    write: false,
   });
+
+  await mkdir(FOLDER, { recursive: true });
+  const isEntry = ({ path }: OutputFile): boolean => basename(path) === ENTRY;
+  // The entry goes last, so that it never names a chunk that is not there yet.
+  for (const file of [...outputFiles.filter((each) => !isEntry(each)), ...outputFiles.filter(isEntry)]) {
+    await replaceFile(file.path, file.contents, isEntry(file) ? 0o755 : 0o644);
+  }
+  await replaceFile(SERVER_SOURCES_FILE, Object.keys(metafile.inputs).join('\n'));
+
+  const current = outputFiles.map(({ path }) => basename(path));
+  for (const name of tidy ? await readdir(FOLDER) : []) if (!current.includes(name)) await rm(join(FOLDER, name));
+}
+
+/** In one step, so that a command that is starting never reads half a file. */
+async function replaceFile(path: string, content: string | Uint8Array, mode?: number): Promise<void> {
+  await writeFile(`${path}.new`, content, { mode });
+  await rename(`${path}.new`, path);
 }

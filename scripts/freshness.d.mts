@@ -1,0 +1,1 @@
+export const SERVER_SOURCES_FILE: string;

@@ -1,0 +1,1 @@
+export function takeTurn(work: () => unknown): Promise<void>;
