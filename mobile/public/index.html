@@ -22,6 +22,9 @@
       #root {
         display: flex;
       }
+      [role='heading'] {
+        word-break: auto-phrase;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #09090b;
