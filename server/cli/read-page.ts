@@ -2,7 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { WebUrl } from '@kayoeru/contract/input';
 import { type Day, dayOf } from '@kayoeru/contract/time';
 import { Command, InvalidArgumentError } from 'commander';
+import { pick } from 'es-toolkit';
 import { readPeriod } from '../core/japanese-date/period';
+import { EVENT_FIELDS } from '../domains/page/reading';
 
 export const readPageCommand = new Command('read-page')
   .description('Print the events and news of a saved page as JSON.')
@@ -14,7 +16,7 @@ export const readPageCommand = new Command('read-page')
     const { readPage } = await import('../domains/page/read-page');
     const reading = await readPage(await readFile(file), { seenOn: dayOf(new Date()), ...options });
     const { events, news, doubts } = reading;
-    console.log(JSON.stringify({ events, news }, null, 2));
+    console.log(JSON.stringify({ events: events.map((event) => pick(event, EVENT_FIELDS)), news }, null, 2));
     for (const doubt of doubts) console.error(`Unsure: ${doubt}`);
     if (events.length === 0 && reading.hasPicturedSchedule) console.error('Unreadable: the schedule is a picture.');
   });

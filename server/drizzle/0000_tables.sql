@@ -1,5 +1,6 @@
 CREATE TYPE "public"."access_mode" AS ENUM('walk', 'bus');--> statement-breakpoint
 CREATE TYPE "public"."contact_category" AS ENUM('opinion', 'request', 'bug');--> statement-breakpoint
+CREATE TYPE "public"."page_kind" AS ENUM('events', 'home', 'booking', 'post', 'news');--> statement-breakpoint
 CREATE TYPE "public"."source_kind" AS ENUM('events', 'news');--> statement-breakpoint
 CREATE TYPE "public"."capacity_status" AS ENUM('unknown', 'available', 'full', 'cancelled_event');--> statement-breakpoint
 CREATE TYPE "public"."event_type" AS ENUM('info_session', 'festival', 'open_campus', 'trial_exam', 'other');--> statement-breakpoint
@@ -52,6 +53,43 @@ CREATE TABLE "contact_messages" (
 	"body" text NOT NULL,
 	"reply_email" text NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "event_sightings" (
+	"id" text PRIMARY KEY NOT NULL,
+	"school_id" text NOT NULL,
+	"page_url" text NOT NULL,
+	"page_kind" "page_kind" NOT NULL,
+	"event_id" text,
+	"said" jsonb NOT NULL,
+	"is_listed" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "site_leases" (
+	"school_id" text PRIMARY KEY NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "site_pages" (
+	"school_id" text NOT NULL,
+	"url" text NOT NULL,
+	"kind" "page_kind" NOT NULL,
+	"selector" text,
+	"is_root" boolean NOT NULL,
+	"leads" jsonb NOT NULL,
+	"etag" text,
+	"last_modified" text,
+	"event_count" integer NOT NULL,
+	"news_count" integer NOT NULL,
+	"doubts" jsonb NOT NULL,
+	"tried_at" timestamp (3) with time zone NOT NULL,
+	"succeeded_at" timestamp (3) with time zone,
+	"failed_at" timestamp (3) with time zone,
+	"failure" text,
+	"failures_in_a_row" integer NOT NULL,
+	"is_unreadable" boolean NOT NULL,
+	"retry_at" timestamp (3) with time zone,
+	CONSTRAINT "site_pages_school_id_kind_url_pk" PRIMARY KEY("school_id","kind","url")
 );
 --> statement-breakpoint
 CREATE TABLE "sources" (
@@ -371,6 +409,10 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_profiles_id_fk" FOREIGN 
 ALTER TABLE "access_routes" ADD CONSTRAINT "access_routes_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "access_routes" ADD CONSTRAINT "access_routes_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "contact_messages" ADD CONSTRAINT "contact_messages_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_sightings" ADD CONSTRAINT "event_sightings_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "event_sightings" ADD CONSTRAINT "event_sightings_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE set null ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "site_leases" ADD CONSTRAINT "site_leases_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "site_pages" ADD CONSTRAINT "site_pages_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "calendar_subscriptions" ADD CONSTRAINT "calendar_subscriptions_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_changes" ADD CONSTRAINT "event_changes_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
@@ -405,6 +447,8 @@ ALTER TABLE "line_stops" ADD CONSTRAINT "line_stops_station_id_stations_id_fk" F
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "contact_messages_user" ON "contact_messages" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "event_sightings_school" ON "event_sightings" USING btree ("school_id");--> statement-breakpoint
+CREATE INDEX "event_sightings_event" ON "event_sightings" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "event_changes_event" ON "event_changes" USING btree ("event_id","id");--> statement-breakpoint
 CREATE INDEX "event_prefs_event" ON "event_prefs" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "events_school" ON "events" USING btree ("school_id","starts_at");--> statement-breakpoint

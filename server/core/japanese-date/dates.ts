@@ -21,12 +21,13 @@ const WEEKDAY = [
 const YEAR = String.raw`(?:(?<western>(?:19|20)\d\d)|(?<era>令和|平成|[RH]) ?(?<eraYear>元|\d\d?)|(?<short>[23]\d)(?=[./]\d\d?[./]\d|年))`;
 const ASIDE = String.raw`(?: ?\((?:令和|平成|[RH]|20)[^)]{1,6}\))?`;
 const FULL_DATE = new RegExp(
-  String.raw`(?<![\d:]|\d[.,])(?:${YEAR}${ASIDE} ?(?<afterYear>[年./ -])${ASIDE} ?)?` +
+  String.raw`(?<!\d[.:]?)(?:${YEAR}${ASIDE} ?(?<afterYear>[年./ -])${ASIDE} ?)?` +
     String.raw`(?<month>\d\d?) ?(?<mark>[月./-]) ?(?<date>\d\d?)(?!\d|:\d)(?<unit> ?日)?(?<weekday>${WEEKDAY})?`,
   'giu',
 );
+const CLOCK = String.raw`\d\d?(?::\d\d|時(?:\d\d?分|半)?)`;
 const LATER_DATE = new RegExp(
-  String.raw`(?<joint>(?: ?\d\d?[:時][\d:時分半～-]{0,10}(?!\d))? ?(?:[、,・/&～–―ー−-]|から|と|および|及び|または)? ?)(?<date>\d\d?)(?!\d|:\d| ?[月/.])(?<unit> ?日(?![間目前後]))?(?<weekday>${WEEKDAY})?`,
+  String.raw`(?<joint>(?: ?${CLOCK}(?:～(?:${CLOCK})?)?(?=[ 、,・/]))? ?(?:[、,・/&～–―ー−-]|から|と|および|及び|または)? ?)(?<date>\d\d?)(?!\d|:\d| ?[月/.])(?<unit> ?日(?![間目前後]))?(?<weekday>${WEEKDAY})?`,
   'iuy',
 );
 const LIST_GOES_ON = /^(?: ?[、,・～-] ?\d\d?){1,12} ?[日(]/;

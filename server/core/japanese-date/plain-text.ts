@@ -6,7 +6,7 @@ export function toPlainText(text: string): string {
   return text
     .replace(ALL_BUT_NUMBERED_MARKS, (run) => run.normalize('NFKC'))
     .replace(/[~〜∼〰]/g, '～')
-    .replace(/[\s\u200b]+/g, ' ')
+    .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
     .trim();
 }
 

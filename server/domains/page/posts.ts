@@ -72,7 +72,7 @@ function findStamps(blocks: Block[], isInNews: boolean, seenOn: Day, all: Map<Bl
     for (const stamp of all.get(block) ?? []) found.push(stamp);
     isLabelled =
       isLine(block) &&
-      /開催|実施|日[ ]?[時程]|期|予約|申|受付|締|変更/.test(block.text) &&
+      /開催|実施|日 ?[時程]|期|予約|申|受付|締|変更/.test(block.text) &&
       fieldOfLabel(block.text, true) !== undefined;
   }
   if (found.length > 0) all.set(blocks, found);

@@ -22,6 +22,8 @@ export type EventValues = Pick<SchoolEvent, (typeof EVENT_FIELDS)[number]>;
 export interface FoundEvent extends EventValues {
   /** The day that the page says it has been moved from. */
   movedFrom?: Day;
+  /** Nothing on the page settles its year. */
+  isYearAssumed?: boolean;
 }
 
 export type FoundNews = Pick<NewsItem, 'title' | 'url' | 'publishedAt'>;
@@ -51,6 +53,9 @@ export interface Reading extends EventReading {
   links: Link[];
   /** What the links are relative to, where that is not the page's own address. */
   baseUrl?: string;
+  /** Its title and its first lines. */
+  title?: string;
+  isBlank?: boolean;
   /** The page shows its schedule as a picture. */
   hasPicturedSchedule?: boolean;
 }
@@ -72,5 +77,6 @@ export function toHeadline(written: string): string {
   return written
     .replace(/[ \p{Cc}]+/gu, ' ')
     .trim()
+    .replace(/ new!?$/i, '')
     .slice(0, LONGEST_HEADLINE);
 }

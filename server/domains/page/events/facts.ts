@@ -46,6 +46,7 @@ export interface DaysFact {
   lastDay?: Day;
   /** A label says that this is when something is held. */
   isLabelled: boolean;
+  isYearAssumed: boolean;
   text: string;
 }
 

@@ -8,7 +8,7 @@ import type { Block } from '../outline';
 import { type EventReading, type FoundEvent, type PageSetting, UnreadablePage, resolveLink } from '../reading';
 import { titleKey } from '../same-event';
 import { readBlocks } from './fact-tree';
-import type { Details, Slot } from './facts';
+import type { DaysFact, Details, Slot } from './facts';
 import { type Gathered, gather } from './gather';
 import { titleIn } from './scope';
 import { separateSlots } from './slots';
@@ -36,7 +36,7 @@ export function readEvents(outline: Block[], setting: PageSetting): EventReading
     if (!title) continue;
     const slots = details.slots ? separateSlots(details.slots) : [undefined];
     for (const day of date.days.filter((each) => !details.isReport || each > setting.seenOn)) {
-      for (const slot of slots) events.push(toEvent({ title, day, lastDay: date.lastDay, slot }, details, setting));
+      for (const slot of slots) events.push(toEvent({ title, day, date, slot }, details, setting));
     }
     if (events.length > MOST_EVENTS) throw new UnreadablePage(`The page lists over ${MOST_EVENTS} events.`);
   }
@@ -74,11 +74,15 @@ function applyRemarks({ entries, remarks }: Gathered, doubts: Set<string>): void
 interface Occasion {
   title: string;
   day: Day;
-  lastDay: Day | undefined;
+  date: DaysFact;
   slot: Slot | undefined;
 }
 
-function toEvent({ title, day, lastDay, slot }: Occasion, general: Details, setting: PageSetting): FoundEvent {
+function toEvent(
+  { title, day, date: { lastDay, isYearAssumed }, slot }: Occasion,
+  general: Details,
+  setting: PageSetting,
+): FoundEvent {
   const details = { ...general, ...slot?.details };
   const until = slot?.until ?? details.until;
   const sameDayEnd = slot && until && until > slot.from ? toMoment(day, until) : null;
@@ -98,6 +102,7 @@ function toEvent({ title, day, lastDay, slot }: Occasion, general: Details, sett
     bookingUrl: details.bookingHref ? resolveLink(details.bookingHref, setting.url) : null,
     capacityStatus: capacityOf(details, bookingClosesAt ?? day, setting.seenOn),
     movedFrom: details.movedFrom,
+    isYearAssumed,
   };
 }
 

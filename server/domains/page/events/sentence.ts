@@ -111,12 +111,9 @@ function readRun({ dates, meaning }: DateRun, { text, field }: Clause, setting: 
   if (first.day && isSure) setting.schoolYear = schoolYearOf(first.day);
 
   const days = listDays(dates);
-  const isLabelled = field === 'when';
+  const isYearAssumed = (first.written.year ?? first.written.weekday ?? setting.schoolYear) === undefined;
+  const fact = { kind: 'days', days, isLabelled: field === 'when', isYearAssumed, text } as const;
   const isLongPeriod = last.endsRange && days.length === 2 && daysBetween(days[0] ?? '', days[1] ?? '') > 1;
   // A date that cannot be read still takes its place, so that its details go to no other event.
-  return [
-    isLongPeriod
-      ? { kind: 'days', days: days.slice(0, 1), lastDay: days[1], isLabelled, text }
-      : { kind: 'days', days, isLabelled, text },
-  ];
+  return [isLongPeriod ? { ...fact, days: days.slice(0, 1), lastDay: days[1] } : fact];
 }

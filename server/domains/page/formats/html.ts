@@ -2,7 +2,7 @@ import { load } from 'cheerio';
 import { type AnyNode, type Element, isTag, isText } from 'domhandler';
 import { findAll, textContent } from 'domutils';
 import { readEvents } from '../events/read-events';
-import { type Block, lineOf } from '../outline';
+import { type Block, lineOf, linesOf, textOf } from '../outline';
 import { splitOffPosts } from '../posts';
 import { type Link, type PageSetting, type Reading, UnreadablePage, resolveLink } from '../reading';
 import { combineReadings } from '../same-event';
@@ -23,10 +23,12 @@ export function readHtml(html: string, page: PageSetting, selector?: string): Re
   const base = named('base')[0]?.attribs.href;
   const setting = { ...page, url: (base && page.url && resolveLink(base, page.url)) || page.url };
 
+  const fullTitle = textContent(named('title').slice(0, 1));
   // The rest of a title is the name of the site.
-  const [title = ''] = textContent(named('title').slice(0, 1)).split(/[|｜]| [-–—:] /);
-  const outline: Block[] = [lineOf(title, { rank: 0 }), ...outlineOf(chosen)];
-  const { posts, rest } = splitOffPosts(outline, setting);
+  const [title = ''] = fullTitle.split(/[|｜]| [-–—:] /);
+  const body = outlineOf(chosen);
+  const { posts, rest } = splitOffPosts([lineOf(title, { rank: 0 }), ...body], setting);
+  const links = elements.map(linkOf).filter((link) => link !== null);
   const scripts = named('script').filter(({ attribs }) => attribs.type === 'application/ld+json');
   return {
     ...combineReadings([
@@ -35,8 +37,10 @@ export function readHtml(html: string, page: PageSetting, selector?: string): Re
       ...posts.map(({ body, news }) => readEvents(body, { ...setting, seenOn: news.publishedAt })),
     ]),
     news: posts.map(({ news }) => news),
-    links: elements.map(linkOf).filter((link) => link !== null),
+    links,
     baseUrl: setting.url,
+    title: `${fullTitle} ${textOf(linesOf(body).slice(0, 2))}`,
+    isBlank: body.length === 0 && links.length === 0,
     hasPicturedSchedule: named('img').some(isPicturedSchedule),
   };
 }

@@ -61,7 +61,7 @@ function rowsOf(pieces: Piece[]): Piece[][] {
     for (const piece of row.sort((a, b) => a.left - b.left)) {
       const last = joined.at(-1);
       const gap = last ? (piece.left - last.right) / piece.size : Infinity;
-      // Labels are spread out to one width: 日　時.
+      // Labels are spread out to one width, as in 日 時.
       const isSpread = last?.text.length === 1 && piece.text.length === 1 && gap < 2.5;
       if (last && (gap < 0.7 || isSpread))
         Object.assign(last, { text: last.text + (gap > 0.2 ? ' ' : '') + piece.text, right: piece.right });
