@@ -11,7 +11,7 @@ export const BaseMap = z.object({
   land: z.array(Path),
   tracks: z.array(Path),
   /** The most important first. */
-  stations: z.array(Place.extend({ name: z.string(), romaji: z.string().nullable(), lineCount: z.int() })),
+  stations: z.array(Place.extend({ name: z.string(), romaji: z.string().nullable() })),
 });
 export type BaseMap = z.infer<typeof BaseMap>;
 

@@ -8,7 +8,7 @@ import { readStations } from '../station/repository';
 import { type Layer, type LayerKind, type Position, pathsOf } from './layer';
 import { mapLayers } from './model';
 
-/** About 30 m, which is two points at the closest zoom. */
+/** About 30 m. */
 const TOLERANCE_DEGREES = 0.0003;
 const DECIMALS = 4;
 
@@ -25,18 +25,12 @@ export async function readBaseMap(db: Db): Promise<BaseMap> {
     .flatMap(({ stops }) => stretchesOf(stops))
     .map((stretch) => thinned(stretch.map(({ lng, lat }) => [lng, lat])));
 
-  const stations = (await readStations(db)).map(({ name, romaji, lat, lng, lines }) => ({
-    name,
-    romaji,
-    lat: round(lat, DECIMALS),
-    lng: round(lng, DECIMALS),
-    lineCount: lines.length,
-  }));
+  const stations = (await readStations(db)).sort((a, b) => b.lines.length - a.lines.length);
 
   return {
     land: pathsIn('land').filter((ring) => ring.length > 3),
     tracks: [...pathsIn('tracks'), ...sketched].filter((path) => path.length > 1),
-    stations: stations.sort((a, b) => b.lineCount - a.lineCount),
+    stations: stations.map(({ name, romaji, lat, lng }) => ({ name, romaji, lat, lng })),
   };
 }
 

@@ -1,0 +1,1 @@
+export { DrawnMap as Surface } from './drawn/DrawnMap';

@@ -1,0 +1,6 @@
+import { useScheme } from '@/core/theme/theme';
+import { type MapColors, mapColors } from '@/tokens/map';
+
+export function useMapColors(): MapColors {
+  return mapColors[useScheme()];
+}

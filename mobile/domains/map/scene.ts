@@ -1,0 +1,79 @@
+import {
+  BAND_MINUTES,
+  type CommuteLeg,
+  type CommuteSummary,
+  DETOUR,
+  WALKING_METRES_A_MINUTE,
+} from '@kayoeru/contract/commute';
+import type { StationReach } from '@kayoeru/contract/map';
+import type { SchoolSummary } from '@kayoeru/contract/school';
+import { sortBy } from 'es-toolkit/array';
+import { type Ring, outlineOf } from './geometry/outline';
+import { type Point, toPoint } from './geometry/plane';
+
+export type ReachedSchool = SchoolSummary & { commute: CommuteSummary };
+
+export interface Pin extends Point {
+  school: ReachedSchool;
+  /** It is beyond the limit, by ten minutes at most. */
+  isInBand: boolean;
+  isFavorite: boolean;
+}
+
+export interface Stroke extends Pick<CommuteLeg, 'color'> {
+  points: Point[];
+  isOnFoot: boolean;
+}
+
+/** What is laid over the land, whichever map draws it. */
+export interface Scene {
+  home: Point;
+  pins: Pin[];
+  area: Ring[];
+  band: Ring[];
+  chosenId: string | undefined;
+  route: Stroke[];
+}
+
+const METRES_A_MINUTE = WALKING_METRES_A_MINUTE / DETOUR;
+/** A school reached with no minute to spare still gets ground under its pin. */
+const SCHOOL_GROUND_METRES = 300;
+
+/** The schools within the limit or its band, in the order of their claim to a label. */
+export function pinsOf(schools: readonly SchoolSummary[], limit: number, favoriteIds: readonly string[]): Pin[] {
+  const pins = schools
+    .filter((school): school is ReachedSchool => (school.commute?.minutes ?? Infinity) <= limit + BAND_MINUTES)
+    .map((school) => ({
+      ...toPoint(school),
+      school,
+      isInBand: school.commute.minutes > limit,
+      isFavorite: favoriteIds.includes(school.id),
+    }));
+  return sortBy(pins, [
+    ({ isFavorite }) => Number(!isFavorite),
+    ({ isInBand }) => Number(isInBand),
+    ({ school }) => -(school.score ?? 0),
+    ({ school }) => school.commute.minutes,
+  ]);
+}
+
+/** Wherever one can be within the limit: at a station or a school, and on foot for the minutes that are left. */
+export function areaWithin(
+  limit: number,
+  stations: readonly StationReach[],
+  schools: readonly SchoolSummary[],
+): Ring[] {
+  const walk = (minutes: number): number => (limit - minutes) * METRES_A_MINUTE;
+  return outlineOf([
+    ...stations.map((station) => ({ ...toPoint(station), radius: walk(station.minutes) })),
+    ...schools.flatMap((school) =>
+      school.commute && school.commute.minutes <= limit
+        ? { ...toPoint(school), radius: Math.max(walk(school.commute.minutes), SCHOOL_GROUND_METRES) }
+        : [],
+    ),
+  ]);
+}
+
+export function strokesOf(legs: readonly CommuteLeg[]): Stroke[] {
+  return legs.map(({ path, color, mode }) => ({ points: path.map(toPoint), color, isOnFoot: mode === 'walk' }));
+}
