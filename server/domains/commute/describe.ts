@@ -30,7 +30,7 @@ export function describeJourney(journey: Journey, home: Stop, gate: Stop, platfo
     startTime: toClockTime(deadline),
     arrival: toClockTime(arrival),
     spareMinutes: deadline - arrival,
-    legs: legs.reduce(joinLikeLegs, []),
+    legs: legs.reduce(joinThroughLegs, []),
     timetableExpiredOn: expiries.sort()[0] ?? null,
   };
 }
@@ -70,9 +70,11 @@ function legAlong(stops: readonly Stop[], departure: number, arrival: number): C
 }
 
 /** A train that only changes its number, as on a loop line, is one leg to whoever sits in it. */
-function joinLikeLegs(legs: CommuteLeg[], leg: CommuteLeg): CommuteLeg[] {
+function joinThroughLegs(legs: CommuteLeg[], leg: CommuteLeg): CommuteLeg[] {
   const previous = legs.at(-1);
-  if (!leg.staysAboard || previous?.line !== leg.line) return [...legs, leg];
+  if (!previous || !leg.staysAboard) return [...legs, leg];
+  // The two railways may each have their own name for the station where they meet.
+  if (previous.line !== leg.line) return [...legs, { ...leg, from: previous.to }];
   const { to, arrival, path } = leg;
   const minutes = toMinutes(arrival) - toMinutes(previous.departure);
   return legs.with(-1, { ...previous, to, arrival, minutes, path: [...previous.path, ...path.slice(1)] });

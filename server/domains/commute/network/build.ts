@@ -14,16 +14,13 @@ export interface Railways {
 
 /** Joins the feeds, as they run on an ordinary weekday near today, and estimates what they leave out. */
 export function buildNetwork({ stations, lines, feeds }: Railways, today: Day): Network {
-  const stationOf = stationMatcher(stations);
+  const toPlatform = stationMatcher(stations);
   const platforms: Platform[] = [];
   const trips: Trip[] = [];
 
   const mornings = feeds.map((feed) => {
     const morning = feedMorning(feed, today, { platforms: platforms.length, trips: trips.length });
-    for (const platform of morning.positions.keys()) {
-      const stop = feed.platforms[platform]!;
-      platforms.push({ name: stop.name, lat: stop.lat, lng: stop.lng, stationId: stationOf(stop) });
-    }
+    for (const platform of morning.positions.keys()) platforms.push(toPlatform(feed.platforms[platform]!));
     for (const trip of morning.trips) trips.push(trip);
     return morning;
   });

@@ -1,19 +1,19 @@
-import type { NamedPlace } from './network';
+import type { NamedPlace, Platform } from './network';
 import { vicinityOf } from './vicinity';
 
 const NAMESAKE_METRES = 1000;
 const NEIGHBOUR_METRES = 250;
 
-/** Tells which station a timetable's stop belongs to, if any. */
-export function stationMatcher(stations: readonly NamedPlace[]): (stop: NamedPlace) => string | null {
-  const vicinity = vicinityOf(stations.map(({ id, name, lat, lng }) => ({ id, name: plainName(name), lat, lng })));
+/** Makes a timetable's stop a platform of the station that it belongs to, if any. A namesake takes the station's spelling. */
+export function stationMatcher(stations: readonly NamedPlace[]): (stop: NamedPlace) => Platform {
+  const vicinity = vicinityOf(stations.map((station) => ({ ...station, plain: plainName(station.name) })));
   return (stop) => {
-    const name = plainName(stop.name);
+    const plain = plainName(stop.name);
     const near = vicinity.within(stop, NAMESAKE_METRES);
     const beside = near.filter(({ metres }) => metres <= NEIGHBOUR_METRES);
-    const match =
-      near.find(({ item }) => item.name === name) ?? beside.find(({ item }) => name.includes(item.name)) ?? beside[0];
-    return match?.item.id ?? null;
+    const namesake = near.find(({ item }) => item.plain === plain);
+    const match = namesake ?? beside.find(({ item }) => plain.includes(item.plain)) ?? beside[0];
+    return { name: namesake?.item.name ?? stop.name, lat: stop.lat, lng: stop.lng, stationId: match?.item.id ?? null };
   };
 }
 
