@@ -1,8 +1,7 @@
 import type { Commute, CommuteSummary, StationAccess } from '@kayoeru/contract/commute';
 import type { StationReach } from '@kayoeru/contract/map';
 import { type ClockTime, type Day, toMinutes } from '@kayoeru/contract/time';
-import { uniqBy } from 'es-toolkit';
-import { LRUCache } from 'lru-cache';
+import { memoize, uniqBy } from 'es-toolkit';
 import { describeJourney, summarise } from './describe';
 import { type Railways, buildNetwork } from './network/build';
 import type { Gate } from './network/gates';
@@ -29,33 +28,30 @@ export interface CommuteService {
   reachFrom(origin: CommuteOrigin, maxTransfers: number): Promise<StationReach[]>;
 }
 
-// The search for one start time holds about 4 MB for the Tokyo area.
-const START_TIMES_KEPT = 8;
-
 /** The commutes between these stations and schools, on an ordinary weekday near today. */
 export function commutesOf(railways: Railways, gates: readonly Gate[], today: Day): CommuteService {
   const network = buildNetwork(railways, today);
   const planner = createPlanner(network);
   const stations = new Map(railways.stations.map((station) => [station.id, station]));
   const schools = new Map(gates.map((gate, index) => [gate.id, { gate, index, ways: planner.waysTo(gate) }]));
-  const searches = new LRUCache<ClockTime, Promise<Destination[]>>({
-    max: START_TIMES_KEPT,
-    memoMethod: (usualStart) =>
-      planner.searchTo(
-        [...schools.values()].map(({ gate, ways }) => ({ ways, deadline: toMinutes(gate.classStart ?? usualStart) })),
-      ),
-  });
+  // A profile has 31 start times to choose from, and the search for one holds under 5 MB for the Tokyo area.
+  const searchFor = memoize((usualStart: ClockTime) =>
+    planner.searchTo(
+      [...schools.values()].map(({ gate, ways }) => ({ ways, deadline: toMinutes(gate.classStart ?? usualStart) })),
+    ),
+  );
 
   return {
     async from({ stationId, usualStart }) {
-      const destinations = await searches.memo(usualStart);
+      const destinations = await searchFor(usualStart);
       const home = planner.homeAt(stationId);
       const station = stations.get(stationId);
       return {
         summaryTo(schoolId, maxTransfers) {
           const school = schools.get(schoolId);
-          const journey = school && planner.journey(home, destinations[school.index]!, maxTransfers);
-          return journey ? summarise(journey) : null;
+          const destination = school && destinations[school.index];
+          const gist = destination && planner.gist(home, destination, maxTransfers);
+          return gist ? summarise(gist, destination.deadline) : null;
         },
         routeTo(schoolId, maxTransfers) {
           const school = schools.get(schoolId);
@@ -66,7 +62,7 @@ export function commutesOf(railways: Railways, gates: readonly Gate[], today: Da
     },
 
     async stationsOf(schoolId) {
-      const ways = uniqBy(schools.get(schoolId)?.ways ?? [], ({ stationId, mode }) => `${mode} ${stationId}`);
+      const ways = uniqBy(schools.get(schoolId)?.ways.all ?? [], ({ stationId, mode }) => `${mode} ${stationId}`);
       return ways.flatMap(({ stationId, mode, minutes, estimated }) => {
         const station = stations.get(stationId ?? '');
         return station ? { stationId: station.id, name: station.name, mode, minutes, estimated } : [];

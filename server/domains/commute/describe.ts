@@ -5,15 +5,27 @@ import { type Approach, type Journey, type Ride, stepsOf } from './search/journe
 
 type Stop = Pick<Platform, 'name' | 'lat' | 'lng'>;
 
-export function summarise(journey: Journey): CommuteSummary {
-  const { deadline, minutes, transfers, way } = journey;
-  return {
-    minutes,
-    transfers,
-    latestDeparture: latestDeparture(toClockTime(deadline), minutes),
-    estimated: way.estimated || ridesOf(journey).some(({ trip }) => trip.line.estimated),
-    endsByBus: way.mode === 'bus',
-  };
+/** All that a list says of a journey, bar the time to leave home. */
+export type Gist = Omit<CommuteSummary, 'latestDeparture'>;
+
+export function gistOf(journey: Journey): Gist {
+  const { minutes, transfers, way } = journey;
+  const estimated = way.estimated || ridesOf(journey).some(({ trip }) => trip.line.estimated);
+  return { minutes, transfers, estimated, endsByBus: way.mode === 'bus' };
+}
+
+const summaries = new Map<number, CommuteSummary>();
+
+/** Equal summaries are one object, so that whoever writes them out can do so once. */
+export function summarise(gist: Gist, deadline: number): CommuteSummary {
+  const { minutes, transfers, estimated, endsByBus } = gist;
+  const key = (deadline << 12) | (minutes << 4) | (transfers << 2) | (Number(estimated) << 1) | Number(endsByBus);
+  let summary = summaries.get(key);
+  if (!summary) {
+    summary = { ...gist, latestDeparture: latestDeparture(toClockTime(deadline), minutes) };
+    summaries.set(key, summary);
+  }
+  return summary;
 }
 
 /** Writes a journey out, leg by leg. */
@@ -26,7 +38,7 @@ export function describeJourney(journey: Journey, home: Stop, gate: Stop, platfo
   ];
   const expiries = ridesOf(journey).flatMap(({ trip }) => trip.line.expiredOn ?? []);
   return {
-    ...summarise(journey),
+    ...summarise(gistOf(journey), deadline),
     startTime: toClockTime(deadline),
     arrival: toClockTime(arrival),
     spareMinutes: deadline - arrival,

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import {
   CALENDAR,
   STOPS,
@@ -220,9 +221,9 @@ describe('the archive', () => {
   });
 
   test('is refused unopened if it would unpack to too much', () => {
-    const zip = Buffer.from(zipOf(tables));
-    const unpackedSizeOfFirstFile = zip.indexOf('PK\x01\x02') + 24;
-    zip.writeUInt32LE(2 ** 30, unpackedSizeOfFirstFile);
+    const zip = Buffer.from(withFile('transfers.txt', randomBytes(2 ** 20)));
+    const unpackedSizeOfLastFile = zip.lastIndexOf('PK\x01\x02') + 24;
+    zip.writeUInt32LE(2 ** 29, unpackedSizeOfLastFile);
     expect(() => readFeed(zip)).toThrow('larger than 256 MB when unpacked');
   });
 

@@ -1,6 +1,6 @@
 import { metresBetween } from '@kayoeru/contract/geography';
 import { minBy, range } from 'es-toolkit';
-import { type Line, MORNING, type NamedPlace, type Platform, type Trip } from './network';
+import { type Line, MORNING, type NamedPlace, type Platform, type Trip, platformsByStation } from './network';
 import { busMinutes } from './pace';
 import { vicinityOf } from './vicinity';
 
@@ -59,14 +59,6 @@ export function estimateTrips(
   });
 
   return { platforms: platforms.slice(timetabled.length), trips: [...trains, ...buses] };
-}
-
-export function platformsByStation(platforms: readonly Platform[]): Map<string, number[]> {
-  const byStation = new Map<string, number[]>();
-  platforms.forEach(({ stationId }, platform) => {
-    if (stationId !== null) byStation.set(stationId, [...(byStation.get(stationId) ?? []), platform]);
-  });
-  return byStation;
 }
 
 /** The unbroken runs of a line's stations whose every hop is wanted. */

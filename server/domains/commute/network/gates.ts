@@ -17,22 +17,42 @@ export interface WayToGate extends Pick<StationAccess, 'mode' | 'minutes' | 'est
   platforms: readonly number[];
 }
 
+export interface WaysToGate {
+  /** Quickest first. */
+  all: readonly WayToGate[];
+  /** The quickest from each platform, and from each station, that has one. */
+  fromPlatform: ReadonlyMap<number, WayToGate>;
+  fromStation: ReadonlyMap<string | null, WayToGate>;
+  /** They are all on foot, or all by bus. */
+  areAlike: boolean;
+}
+
 const LONGEST_WALK_METRES = 1600;
 const EASY_WALK_METRES = 960;
 const BUS_CHOICE_METRES = 1500;
 
-/** Quickest first. */
 export function waysTo(
   gate: Gate,
   platforms: Vicinity<Platform>,
   platformsAt: ReadonlyMap<string, number[]>,
-): WayToGate[] {
+): WaysToGate {
   const given = gate.access.map((way) => ({
     ...way,
     estimated: false,
     platforms: platformsAt.get(way.stationId) ?? [],
   }));
-  return (given.length > 0 ? given : measuredWays(gate, platforms)).sort((a, b) => a.minutes - b.minutes);
+  return indexWays(given.length > 0 ? given : measuredWays(gate, platforms));
+}
+
+export function indexWays(ways: readonly WayToGate[]): WaysToGate {
+  const all = ways.toSorted((a, b) => a.minutes - b.minutes);
+  const quickestLast = all.toReversed();
+  return {
+    all,
+    fromPlatform: new Map(quickestLast.flatMap((way) => way.platforms.map((platform) => [platform, way]))),
+    fromStation: new Map(quickestLast.map((way) => [way.stationId, way])),
+    areAlike: all.every(({ mode }) => mode === all[0]!.mode),
+  };
 }
 
 function measuredWays(gate: Gate, platforms: Vicinity<Platform>): WayToGate[] {

@@ -82,3 +82,11 @@ export function canBoardAt(trip: Trip, call: number): boolean {
 export function canAlightAt(trip: Trip, call: number): boolean {
   return call > 0 && !trip.schedule.noAlighting.includes(call);
 }
+
+export function platformsByStation(platforms: readonly Platform[]): Map<string, number[]> {
+  const byStation = new Map<string, number[]>();
+  platforms.forEach(({ stationId }, platform) => {
+    if (stationId !== null) byStation.set(stationId, [...(byStation.get(stationId) ?? []), platform]);
+  });
+  return byStation;
+}

@@ -1,5 +1,5 @@
 import { LONGEST_COMMUTE } from '@kayoeru/contract/commute';
-import type { WayToGate } from '../network/gates';
+import type { WayToGate, WaysToGate } from '../network/gates';
 import type { Link, Trip } from '../network/network';
 import { type LeadTimes, NO_ROUTE, leadTime } from './sweep';
 
@@ -17,9 +17,7 @@ export interface Home {
 export interface Destination {
   deadline: number;
   leadTimes: LeadTimes;
-  /** The quickest way to the gate from each platform, and from each station, that has one. */
-  wayFromPlatform: ReadonlyMap<number, WayToGate>;
-  wayFromStation: ReadonlyMap<string | null, WayToGate>;
+  ways: WaysToGate;
 }
 
 /** Getting to a platform on foot: from another after a ride, or from one of home. */
@@ -39,10 +37,14 @@ export interface Ride {
   after: Approach | Ride;
 }
 
-export interface Journey {
-  deadline: number;
+/** How long before the deadline one sets off, and with how many transfers ahead. */
+export interface Departure {
   minutes: number;
   transfers: number;
+}
+
+export interface Journey extends Departure {
+  deadline: number;
   /** Null where the way leads straight from the home station. */
   lastRide: Ride | null;
   way: WayToGate;
@@ -50,13 +52,24 @@ export interface Journey {
   arrival: number;
 }
 
-/** How long before the deadline one must set off, or null if that is longer than any commute. */
-export function commuteMinutes(home: Home, destination: Destination, maxTransfers: number): number | null {
-  let least = destination.wayFromStation.get(home.stationId)?.minutes ?? NO_ROUTE;
-  for (const { platform, minutes } of home.starts) {
-    least = Math.min(least, minutes + leadTime(destination.leadTimes, platform, maxTransfers));
+/** How long before the deadline one must set off for the last train within a limit. */
+export function leadTimeFrom({ starts }: Home, { leadTimes }: Destination, limit: number): number {
+  let least = NO_ROUTE;
+  for (const { platform, minutes } of starts) least = Math.min(least, minutes + leadTime(leadTimes, platform, limit));
+  return least;
+}
+
+/** The latest departure, with the fewest transfers that it allows. Null if the commute would be too long. */
+export function bestDeparture(home: Home, destination: Destination, maxTransfers: number): Departure | null {
+  let minutes = destination.ways.fromStation.get(home.stationId)?.minutes ?? NO_ROUTE;
+  let transfers = 0;
+  for (let limit = 0; limit <= maxTransfers; limit++) {
+    const byTrain = leadTimeFrom(home, destination, limit);
+    if (byTrain >= minutes) continue;
+    minutes = byTrain;
+    transfers = limit;
   }
-  return least > LONGEST_COMMUTE ? null : least;
+  return minutes > LONGEST_COMMUTE ? null : { minutes, transfers };
 }
 
 /** A journey's approaches and rides, first to last. */

@@ -12,17 +12,20 @@ import {
   departureAt,
   endOf,
 } from '../network/network';
+import { gistOf } from '../describe';
+import { indexWays } from '../network/gates';
 import { createPlanner } from '../planner';
 
 const PLATFORMS = 7;
 const DEADLINE = toMinutes('08:00');
-const LINE = { name: '', color: null, mode: 'train', estimated: false, expiredOn: null } as const;
+const LINE = { name: '', color: null, mode: 'train', expiredOn: null } as const;
 
 const platform = fc.nat(PLATFORMS - 1);
 const rarely = fc.nat(7).map((draw) => draw === 0);
 // Trips mostly lead onwards in both place and time, so that long chains of them arise.
 const anyTrip = fc
   .record({
+    estimated: rarely,
     origin: platform,
     delay: fc.nat(12),
     calls: fc.array(
@@ -37,7 +40,7 @@ const anyTrip = fc
     ),
     continuesAs: fc.array(fc.nat(30), { maxLength: 2 }),
   })
-  .map(({ origin, delay, calls, continuesAs }): Trip => {
+  .map(({ estimated, origin, delay, calls, continuesAs }): Trip => {
     let at = origin;
     let time = 0;
     const departures = calls.map(({ run, dwell }) => (time += run + dwell));
@@ -48,7 +51,7 @@ const anyTrip = fc
       noBoarding: [...calls.keys()].filter((call) => calls[call].noOn),
       noAlighting: [...calls.keys()].filter((call) => calls[call].noOff),
     };
-    return { line: LINE, schedule, shift: DEADLINE - 55 + 7 * origin + delay, continuesAs };
+    return { line: { ...LINE, estimated }, schedule, shift: DEADLINE - 55 + 7 * origin + delay, continuesAs };
   });
 
 const anyLinks = fc.uniqueArray(fc.record({ platform, minutes: fc.integer({ min: 1, max: 5 }) }), {
@@ -115,7 +118,7 @@ test('the search agrees with trying every train at every minute, in both directi
       const destinations = await planner.searchTo(
         targets.map(({ exit, walk }) => ({
           deadline: DEADLINE,
-          ways: [{ stationId: `${exit}`, platforms: [exit], minutes: walk, mode: 'walk', estimated: false }],
+          ways: indexWays([{ stationId: `${exit}`, platforms: [exit], minutes: walk, mode: 'walk', estimated: false }]),
         })),
       );
       for (const limit of range(4)) {
@@ -123,9 +126,9 @@ test('the search agrees with trying every train at every minute, in both directi
         targets.forEach(({ exit, walk }, index) => {
           const expected = bestByTrial(exit, walk, limit);
           transfersSeen.add(expected?.transfers);
-          expect(planner.journey(home, destinations[index], limit)).toEqual(
-            expected ? expect.objectContaining(expected) : null,
-          );
+          const journey = planner.journey(home, destinations[index], limit);
+          expect(planner.gist(home, destinations[index], limit)).toEqual(journey && gistOf(journey));
+          expect(journey).toEqual(expected ? expect.objectContaining(expected) : null);
           if (walk === 0) expect(reach.get(`${exit}`)).toBe(expected?.minutes);
         });
       }

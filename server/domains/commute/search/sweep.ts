@@ -14,42 +14,45 @@ export type LeadTimes = Uint8Array;
 /** Each goal has one bit of a 32-bit word. */
 export const GOALS_A_SWEEP = 32;
 export const NO_ROUTE = 255;
-const LIMITS = MOST_TRANSFERS + 1;
+/** Stands beside the limits on transfers, for the journeys that use an estimated trip. */
+export const VIA_ESTIMATE = MOST_TRANSFERS + 1;
+const LIMITS = VIA_ESTIMATE + 1;
 
-export function leadTime(leadTimes: LeadTimes, platform: number, maxTransfers: number): number {
-  return leadTimes[platform * LIMITS + maxTransfers]!;
+export function leadTime(leadTimes: LeadTimes, platform: number, limit: number): number {
+  return leadTimes[platform * LIMITS + limit]!;
 }
 
 /**
  * The route search: a connection scan that runs backwards in time, for up to 32 goals at once.
  *
- * For each state and number of transfers left, `inReach` holds the goals that can still be met from
+ * For each state and limit on further transfers, `inReach` holds the goals that can still be met from
  * there. Going back in time, these sets only grow, so the minute at which a goal first appears on a
  * platform is that of the last train for it.
  */
 export function sweep(timetable: Timetable, goals: readonly Goal[]): LeadTimes[] {
-  const { platformCount, from, to, firstMoveAt, changesInto } = timetable;
+  const { platformCount, isEstimated, from, to, firstMoveAt, changesInto } = timetable;
   const deadlines = goals.map(({ deadline }) => deadline);
   const latest = Math.max(...deadlines);
   const earliest = Math.max(MORNING.first, Math.min(...deadlines) - LONGEST_COMMUTE);
   const results = goals.map(() => new Uint8Array(platformCount * LIMITS).fill(NO_ROUTE));
-  const inReach = new Int32Array(timetable.stateCount * LIMITS);
+  const inReach = new Int32Array(isEstimated.length * LIMITS);
   /** For each minute, what comes into reach then: a place in `inReach`, its goals, the next place, and so on. */
   const openings = Array.from({ length: latest - earliest + 1 }, (): number[] => []);
 
-  function mustAlightBy(minute: number, platform: number, transfers: number, goalSet: number): void {
+  function mustAlightBy(minute: number, platform: number, limit: number, goalSet: number): void {
     if (minute < earliest) return;
-    openings[minute - earliest]!.push(alightedState(platformCount, platform) * LIMITS + transfers, goalSet);
+    openings[minute - earliest]!.push(alightedState(platformCount, platform) * LIMITS + limit, goalSet);
   }
 
-  function lastTrainLeaves(minute: number, platform: number, transfers: number, goalSet: number): void {
+  function lastTrainLeaves(minute: number, platform: number, limit: number, goalSet: number): void {
     for (let rest = goalSet; rest !== 0; rest &= rest - 1) {
       const goal = lowestBit(rest);
-      results[goal]![platform * LIMITS + transfers] = Math.min(deadlines[goal]! - minute, NO_ROUTE);
+      results[goal]![platform * LIMITS + limit] = Math.min(deadlines[goal]! - minute, NO_ROUTE);
     }
-    if (transfers === MOST_TRANSFERS) return;
+    if (limit === MOST_TRANSFERS) return;
+    const beforeChanging = limit === VIA_ESTIMATE ? limit : limit + 1;
     for (const change of changesInto[platform]!) {
-      mustAlightBy(minute - change.minutes, change.platform, transfers + 1, goalSet);
+      mustAlightBy(minute - change.minutes, change.platform, beforeChanging, goalSet);
     }
   }
 
@@ -61,18 +64,22 @@ export function sweep(timetable: Timetable, goals: readonly Goal[]): LeadTimes[]
       const state = from[move]!;
       const before = state * LIMITS;
       const after = to[move]! * LIMITS;
-      for (let transfers = 0; transfers < LIMITS; transfers++) {
-        const gained = inReach[after + transfers]! & ~inReach[before + transfers]!;
+      const byAnyWay = inReach[after + MOST_TRANSFERS]!;
+      if (byAnyWay === 0) continue;
+      if (isEstimated[to[move]!]) inReach[after + VIA_ESTIMATE]! |= byAnyWay;
+      for (let limit = 0; limit < LIMITS; limit++) {
+        const gained = inReach[after + limit]! & ~inReach[before + limit]!;
         if (gained === 0) continue;
-        inReach[before + transfers]! |= gained;
-        if (state < platformCount) lastTrainLeaves(minute, state, transfers, gained);
+        inReach[before + limit]! |= gained;
+        if (state < platformCount) lastTrainLeaves(minute, state, limit, gained);
       }
     }
   }
 
   goals.forEach(({ deadline, exits }, goal) => {
     for (const { platform, minutes } of exits) {
-      for (let left = 0; left < LIMITS; left++) mustAlightBy(deadline - minutes, platform, left, 1 << goal);
+      for (let limit = 0; limit <= MOST_TRANSFERS; limit++)
+        mustAlightBy(deadline - minutes, platform, limit, 1 << goal);
     }
   });
   for (let minute = latest; minute >= earliest; minute--) goBackThrough(minute);

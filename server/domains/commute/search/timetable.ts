@@ -17,7 +17,8 @@ import {
  */
 export interface Timetable {
   platformCount: number;
-  stateCount: number;
+  /** For each state, 1 if it is aboard a trip that no feed gives. */
+  isEstimated: Uint8Array;
   /** The moves, in the order in which they happen. */
   from: Int32Array;
   to: Int32Array;
@@ -30,6 +31,10 @@ export interface Timetable {
 /** Waiting on a platform is the state of the platform's own number. These come next, and then the trips. */
 export function alightedState(platformCount: number, platform: number): number {
   return platformCount + platform;
+}
+
+function aboardState(platformCount: number, trip: number): number {
+  return 2 * platformCount + trip;
 }
 
 export function layOut(network: Network): Timetable {
@@ -53,19 +58,20 @@ export function layOut(network: Network): Timetable {
   network.changes.forEach((links, platform) => {
     for (const link of links) changesInto[link.platform]!.push({ platform, minutes: link.minutes });
   });
-  return { platformCount, stateCount: 2 * platformCount + network.trips.length, from, to, firstMoveAt, changesInto };
+  const isEstimated = new Uint8Array(aboardState(platformCount, network.trips.length));
+  network.trips.forEach(({ line }, trip) => (isEstimated[aboardState(platformCount, trip)] = Number(line.estimated)));
+  return { platformCount, isEstimated, from, to, firstMoveAt, changesInto };
 }
 
 type MoveVisitor = (minute: number, from: number, to: number) => void;
 
 function listMoves({ platforms, trips }: Network): (visit: MoveVisitor) => void {
-  const aboardState = (trip: number): number => 2 * platforms.length + trip;
   const isInMorning = (minute: number): boolean => minute >= MORNING.first && minute <= MORNING.last;
   const order = [...trips.keys()].sort((a, b) => byRunningOrder(trips[a]!, trips[b]!));
   return (visit) => {
     for (const index of order) {
       const trip = trips[index]!;
-      const aboard = aboardState(index);
+      const aboard = aboardState(platforms.length, index);
       for (let call = 0; call < trip.schedule.platforms.length; call++) {
         const platform = trip.schedule.platforms[call]!;
         const arrival = arrivalAt(trip, call);
@@ -74,7 +80,8 @@ function listMoves({ platforms, trips }: Network): (visit: MoveVisitor) => void 
           visit(arrival, aboard, alightedState(platforms.length, platform));
         if (canBoardAt(trip, call) && isInMorning(departure)) visit(departure, platform, aboard);
       }
-      if (isInMorning(endOf(trip))) for (const next of trip.continuesAs) visit(endOf(trip), aboard, aboardState(next));
+      if (!isInMorning(endOf(trip))) continue;
+      for (const next of trip.continuesAs) visit(endOf(trip), aboard, aboardState(platforms.length, next));
     }
   };
 }
@@ -91,7 +98,7 @@ export function departureBoards({ platformCount, from, to, firstMoveAt }: Timeta
     for (let move = firstMoveAt[minute]!; move < firstMoveAt[minute + 1]!; move++) {
       if (from[move]! >= platformCount) continue;
       boards[from[move]!]!.minutes.push(minute);
-      boards[from[move]!]!.trips.push(to[move]! - 2 * platformCount);
+      boards[from[move]!]!.trips.push(to[move]! - aboardState(platformCount, 0));
     }
   }
   return boards;

@@ -1,6 +1,6 @@
 import sortedIndex from 'es-toolkit/compat/sortedIndex';
 import { type Network, arrivalAt, canAlightAt, canBoardAt, departureAt, lastCallOf } from '../network/network';
-import { type Approach, type Destination, type Home, type Journey, type Ride, commuteMinutes } from './journey';
+import { type Approach, type Destination, type Home, type Journey, type Ride, bestDeparture } from './journey';
 import { leadTime } from './sweep';
 import type { DepartureBoard } from './timetable';
 
@@ -20,22 +20,21 @@ type RideVisitor = (ride: Ride, platform: number, arrival: number) => void;
  */
 export function traceJourney(trace: Trace, home: Home, maxTransfers: number): Journey | null {
   const { destination } = trace;
-  const { deadline } = destination;
-  const minutes = commuteMinutes(home, destination, maxTransfers);
-  if (minutes === null) return null;
-  let transfers = 0;
-  while (commuteMinutes(home, destination, transfers) !== minutes) transfers++;
+  const { deadline, ways } = destination;
+  const departure = bestDeparture(home, destination, maxTransfers);
+  if (!departure) return null;
+  const { minutes, transfers } = departure;
 
   let approaches = setOff(home, deadline - minutes);
   for (let left = transfers; left > 0; left--) approaches = rideAndChange(trace, approaches, left);
 
-  const direct = destination.wayFromStation.get(home.stationId);
+  const direct = ways.fromStation.get(home.stationId);
   let best: Journey | null =
     direct?.minutes === minutes
       ? { deadline, minutes, transfers, lastRide: null, way: direct, arrival: deadline }
       : null;
   forEachRide(trace, approaches, 0, (lastRide, platform, alighting) => {
-    const way = destination.wayFromPlatform.get(platform);
+    const way = ways.fromPlatform.get(platform);
     if (way && alighting + way.minutes < (best?.arrival ?? Infinity)) {
       best = { deadline, minutes, transfers, lastRide, way, arrival: alighting + way.minutes };
     }
