@@ -91,10 +91,12 @@ function startsFrom(homePlatforms: readonly number[], { changes }: Network): Sta
 }
 
 async function search(timetable: Timetable, goals: readonly Goal[]): Promise<LeadTimes[]> {
-  const results: LeadTimes[] = [];
-  for (const batch of chunk(goals, GOALS_A_SWEEP)) {
-    results.push(...sweep(timetable, batch));
+  const results = new Map<Goal, LeadTimes>();
+  // A sweep lasts from its last deadline to well before its first, so like deadlines go together.
+  const inOrder = goals.toSorted((a, b) => a.deadline - b.deadline);
+  for (const batch of chunk(inOrder, GOALS_A_SWEEP)) {
+    sweep(timetable, batch).forEach((leadTimes, index) => results.set(batch[index]!, leadTimes));
     await letOthersRun();
   }
-  return results;
+  return goals.map((goal) => results.get(goal)!);
 }

@@ -1,13 +1,15 @@
 import type { Day } from '@kayoeru/contract/time';
-import { groupBy, maxBy, uniq, windowed } from 'es-toolkit';
+import { groupBy, maxBy, partition, windowed } from 'es-toolkit';
 import type { Feed, FeedTrip } from '../gtfs/feed';
-import { type Line, type Trip, byRunningOrder, departureAt, endOf } from './network';
+import { type Line, type Trip, departureAt, endOf } from './network';
 
 /** A trip of the network, beside the feed's trip that it is a run of. */
 interface Run {
   index: number;
   trip: Trip;
   source: FeedTrip;
+  start: number;
+  end: number;
 }
 
 /** What a feed adds to the network. */
@@ -29,20 +31,21 @@ export function feedMorning(feed: Feed, today: Day, counted: { platforms: number
   const positions = new Map<number, number>();
 
   function positionOf(platform: number): number {
-    if (!positions.has(platform)) positions.set(platform, counted.platforms + positions.size);
-    return positions.get(platform)!;
+    return positions.get(platform) ?? positions.set(platform, counted.platforms + positions.size).get(platform)!;
   }
 
   const runs: Run[] = [];
   for (const source of feed.trips) {
     const running = source.runs.filter(({ service }) => services.has(service));
     if (running.length === 0) continue;
-    const schedule = { ...source.schedule, platforms: source.schedule.platforms.map(positionOf) };
+    const { platforms, arrivals, departures, noBoarding, noAlighting } = source.schedule;
+    const schedule = { platforms: platforms.map(positionOf), arrivals, departures, noBoarding, noAlighting };
     for (const { shift } of running) {
       const trip = { line: lines[source.line]!, schedule, shift, continuesAs: [] };
-      runs.push({ index: counted.trips + runs.length, trip, source });
+      runs.push({ index: 0, trip, source, start: departureAt(trip, 0), end: endOf(trip) });
     }
   }
+  runs.sort((a, b) => a.start - b.start || a.end - b.end).forEach((run, index) => (run.index = counted.trips + index));
   joinNamedTrips(runs);
   joinBlocks(runs, feed);
   return { feed, positions, trips: runs.map(({ trip }) => trip) };
@@ -56,26 +59,31 @@ function ordinaryServices({ weekdays }: Feed, today: Day): Set<string> {
   return new Set(maxBy(weekdays, ({ days }) => days.filter((day) => compared.has(day)).length)?.services);
 }
 
-function canFollow(trip: Trip, next: Trip): boolean {
-  return departureAt(next, 0) >= endOf(trip) && byRunningOrder(trip, next) < 0;
+function canFollow(run: Run, next: Run): boolean {
+  return next.start >= run.end && next.index > run.index;
 }
 
+/** Each goes on as the next run of the trip that it names. */
 function joinNamedTrips(runs: readonly Run[]): void {
-  const runsOf = groupBy(runs, ({ source }) => source.id);
-  for (const { trip, source } of runs) {
-    trip.continuesAs = uniq(source.through).flatMap(
-      (id) => runsOf[id]?.find((next) => canFollow(trip, next.trip))?.index ?? [],
-    );
+  const awaiting = new Map<string, Run[]>();
+  for (const next of runs) {
+    const earlier = awaiting.get(next.source.id);
+    if (earlier) {
+      const [joining, others] = partition(earlier, (run) => canFollow(run, next));
+      for (const run of joining) run.trip.continuesAs.push(next.index);
+      awaiting.set(next.source.id, others);
+    }
+    for (const id of next.source.through) awaiting.set(id, [...(awaiting.get(id) ?? []), next]);
   }
 }
 
 function joinBlocks(runs: readonly Run[], { platforms }: Feed): void {
   const stopOf = ({ source }: Run, call: number): string => platforms[source.schedule.platforms.at(call)!]!.id;
-  const inBlocks = runs.filter(({ source }) => source.block !== null).sort((a, b) => byRunningOrder(a.trip, b.trip));
+  const inBlocks = runs.filter(({ source }) => source.block !== null);
   for (const block of Object.values(groupBy(inBlocks, ({ source }) => `block ${source.block}`))) {
     for (const [run, next] of windowed(block, 2) as [Run, Run][]) {
       const isOverruled = run.source.through.length > 0 || run.source.notThrough.includes(next.source.id);
-      const meets = stopOf(run, -1) === stopOf(next, 0) && canFollow(run.trip, next.trip);
+      const meets = stopOf(run, -1) === stopOf(next, 0) && canFollow(run, next);
       if (meets && !isOverruled) run.trip.continuesAs.push(next.index);
     }
   }

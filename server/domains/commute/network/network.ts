@@ -36,7 +36,7 @@ export interface Trip {
   schedule: Schedule;
   /** Added to every time of the schedule, which trips at regular intervals share. */
   shift: number;
-  /** The trips that it runs through onto. */
+  /** The trips that it runs through onto, which come after it in the network. */
   continuesAs: number[];
 }
 
@@ -68,11 +68,6 @@ export function lastCallOf({ schedule }: Trip): number {
 
 export function endOf(trip: Trip): number {
   return arrivalAt(trip, lastCallOf(trip));
-}
-
-/** Sorts trips so that each comes before those that it runs through onto. */
-export function byRunningOrder(a: Trip, b: Trip): number {
-  return departureAt(a, 0) - departureAt(b, 0) || endOf(a) - endOf(b);
 }
 
 export function canBoardAt(trip: Trip, call: number): boolean {

@@ -19,18 +19,19 @@ const WIDENING_CIRCLES = [2000, 20_000, Infinity];
 
 /** Finds the places near a point without measuring the way to all of them. */
 export function vicinityOf<Item extends Place>(items: readonly Item[]): Vicinity<Item> {
-  const northwards = items.map((item, index) => ({ item, index })).sort((a, b) => a.item.lat - b.item.lat);
-  const latitudes = northwards.map(({ item }) => item.lat);
+  const northwards = items.map(({ lat, lng }, index) => ({ lat, lng, index })).sort((a, b) => a.lat - b.lat);
+  const latitudes = northwards.map(({ lat }) => lat);
 
-  function within(place: Place, limit: number): Neighbour<Item>[] {
+  function within({ lat, lng }: Place, limit: number): Neighbour<Item>[] {
     const degrees = limit / METRES_A_DEGREE;
     const found: Neighbour<Item>[] = [];
-    for (let at = sortedIndex(latitudes, place.lat - degrees); latitudes[at]! <= place.lat + degrees; at++) {
-      const { item, index } = northwards[at]!;
+    const end = sortedIndex(latitudes, lat + degrees);
+    for (let at = sortedIndex(latitudes, lat - degrees); at < end; at++) {
+      const other = northwards[at]!;
       // Anywhere in Japan, a degree of longitude is more than half as long as one of latitude.
-      if (Math.abs(item.lng - place.lng) > 2 * degrees) continue;
-      const metres = metresBetween(place, item);
-      if (metres <= limit) found.push({ item, index, metres });
+      if (Math.abs(other.lng - lng) > 2 * degrees) continue;
+      const metres = metresBetween({ lat, lng }, other);
+      if (metres <= limit) found.push({ item: items[other.index]!, index: other.index, metres });
     }
     return found.sort((a, b) => a.metres - b.metres || a.index - b.index);
   }

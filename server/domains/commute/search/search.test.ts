@@ -2,21 +2,12 @@ import { toMinutes } from '@kayoeru/contract/time';
 import fc from 'fast-check';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import {
-  type Network,
-  type Trip,
-  arrivalAt,
-  byRunningOrder,
-  canAlightAt,
-  canBoardAt,
-  departureAt,
-  endOf,
-} from '../network/network';
+import { type Network, type Trip, arrivalAt, canAlightAt, canBoardAt, departureAt, endOf } from '../network/network';
 import { gistOf } from '../describe';
 import { indexWays } from '../network/gates';
 import { createPlanner } from '../planner';
 
-const PLATFORMS = 7;
+const PLATFORMS = 9;
 const DEADLINE = toMinutes('08:00');
 const LINE = { name: '', color: null, mode: 'train', expiredOn: null } as const;
 
@@ -30,7 +21,7 @@ const anyTrip = fc
     delay: fc.nat(12),
     calls: fc.array(
       fc.record({
-        step: fc.constantFrom(1, 1, 1, 2, -1),
+        step: fc.constantFrom(1, 1, 1, 1, 2, -1),
         run: fc.nat(4),
         dwell: fc.nat(1),
         noOn: rarely,
@@ -38,7 +29,7 @@ const anyTrip = fc
       }),
       { minLength: 2, maxLength: 3 },
     ),
-    continuesAs: fc.array(fc.nat(30), { maxLength: 2 }),
+    continuesAs: fc.array(fc.nat(200), { maxLength: 2 }),
   })
   .map(({ estimated, origin, delay, calls, continuesAs }): Trip => {
     let at = origin;
@@ -51,7 +42,7 @@ const anyTrip = fc
       noBoarding: [...calls.keys()].filter((call) => calls[call].noOn),
       noAlighting: [...calls.keys()].filter((call) => calls[call].noOff),
     };
-    return { line: { ...LINE, estimated }, schedule, shift: DEADLINE - 55 + 7 * origin + delay, continuesAs };
+    return { line: { ...LINE, estimated }, schedule, shift: DEADLINE - 55 + 5 * origin + delay, continuesAs };
   });
 
 const anyLinks = fc.uniqueArray(fc.record({ platform, minutes: fc.integer({ min: 1, max: 5 }) }), {
@@ -60,16 +51,16 @@ const anyLinks = fc.uniqueArray(fc.record({ platform, minutes: fc.integer({ min:
 });
 const anyNetwork = fc
   .record({
-    trips: fc.array(anyTrip, { minLength: 12, maxLength: 30 }),
+    trips: fc.array(anyTrip, { minLength: 30, maxLength: 40 }),
     changes: fc.array(anyLinks, { minLength: PLATFORMS, maxLength: PLATFORMS }),
   })
   .map(({ trips, changes }): Network => ({
     platforms: range(PLATFORMS).map((index) => ({ name: `${index}`, stationId: `${index}`, lat: 35, lng: 139 })),
     changes,
-    trips: trips.map((trip) => ({
+    trips: trips.map((trip, index) => ({
       ...trip,
       continuesAs: trip.continuesAs.filter(
-        (next) => trips[next] && departureAt(trips[next], 0) >= endOf(trip) && byRunningOrder(trip, trips[next]) < 0,
+        (next) => trips[next] && departureAt(trips[next], 0) >= endOf(trip) && next > index,
       ),
     })),
   }));
@@ -103,7 +94,7 @@ test('the search agrees with trying every train at every minute, in both directi
   const transfersSeen = new Set();
   await fc.assert(
     fc.asyncProperty(anyNetwork, async (network) => {
-      const trials = range(60).map((minutes) => arrivalsByTrial(network, DEADLINE - minutes));
+      const trials = range(65).map((minutes) => arrivalsByTrial(network, DEADLINE - minutes));
       const bestByTrial = (exit: number, walk: number, limit: number) =>
         trials
           .flatMap((trial, minutes) =>

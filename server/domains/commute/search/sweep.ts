@@ -18,74 +18,90 @@ export const NO_ROUTE = 255;
 export const VIA_ESTIMATE = MOST_TRANSFERS + 1;
 const LIMITS = VIA_ESTIMATE + 1;
 
+/** The goals of one sweep share an array, side by side, since a list of schools reads them all for one platform. */
 export function leadTime(leadTimes: LeadTimes, platform: number, limit: number): number {
-  return leadTimes[platform * LIMITS + limit]!;
+  return leadTimes[(platform * LIMITS + limit) * GOALS_A_SWEEP]!;
+}
+
+interface Sweep {
+  timetable: Timetable;
+  deadlines: Int32Array;
+  /** For each state and limit on further transfers, the goals that can still be met from there. */
+  inReach: Int32Array;
+  /** For each minute, what comes into reach then: a place in `inReach`, its goals, the next place, and so on. */
+  openings: number[][];
+  leadTimes: Uint8Array;
 }
 
 /**
  * The route search: a connection scan that runs backwards in time, for up to 32 goals at once.
  *
- * For each state and limit on further transfers, `inReach` holds the goals that can still be met from
- * there. Going back in time, these sets only grow, so the minute at which a goal first appears on a
- * platform is that of the last train for it.
+ * Going back in time, the goals in reach of a state only grow. So the minute at which a goal first
+ * comes into reach of a platform is that of the last train for it.
  */
 export function sweep(timetable: Timetable, goals: readonly Goal[]): LeadTimes[] {
-  const { platformCount, isEstimated, from, to, firstMoveAt, changesInto } = timetable;
-  const deadlines = goals.map(({ deadline }) => deadline);
+  const deadlines = Int32Array.from(goals, ({ deadline }) => deadline);
   const latest = Math.max(...deadlines);
   const earliest = Math.max(MORNING.first, Math.min(...deadlines) - LONGEST_COMMUTE);
-  const results = goals.map(() => new Uint8Array(platformCount * LIMITS).fill(NO_ROUTE));
-  const inReach = new Int32Array(isEstimated.length * LIMITS);
-  /** For each minute, what comes into reach then: a place in `inReach`, its goals, the next place, and so on. */
-  const openings = Array.from({ length: latest - earliest + 1 }, (): number[] => []);
-
-  function mustAlightBy(minute: number, platform: number, limit: number, goalSet: number): void {
-    if (minute < earliest) return;
-    openings[minute - earliest]!.push(alightedState(platformCount, platform) * LIMITS + limit, goalSet);
-  }
-
-  function lastTrainLeaves(minute: number, platform: number, limit: number, goalSet: number): void {
-    for (let rest = goalSet; rest !== 0; rest &= rest - 1) {
-      const goal = lowestBit(rest);
-      results[goal]![platform * LIMITS + limit] = Math.min(deadlines[goal]! - minute, NO_ROUTE);
-    }
-    if (limit === MOST_TRANSFERS) return;
-    const beforeChanging = limit === VIA_ESTIMATE ? limit : limit + 1;
-    for (const change of changesInto[platform]!) {
-      mustAlightBy(minute - change.minutes, change.platform, beforeChanging, goalSet);
-    }
-  }
-
-  function goBackThrough(minute: number): void {
-    const opening = openings[minute - earliest]!;
-    for (let at = 0; at < opening.length; at += 2) inReach[opening[at]!]! |= opening[at + 1]!;
-
-    for (let move = firstMoveAt[minute + 1]! - 1, first = firstMoveAt[minute]!; move >= first; move--) {
-      const state = from[move]!;
-      const before = state * LIMITS;
-      const after = to[move]! * LIMITS;
-      const byAnyWay = inReach[after + MOST_TRANSFERS]!;
-      if (byAnyWay === 0) continue;
-      if (isEstimated[to[move]!]) inReach[after + VIA_ESTIMATE]! |= byAnyWay;
-      for (let limit = 0; limit < LIMITS; limit++) {
-        const gained = inReach[after + limit]! & ~inReach[before + limit]!;
-        if (gained === 0) continue;
-        inReach[before + limit]! |= gained;
-        if (state < platformCount) lastTrainLeaves(minute, state, limit, gained);
-      }
-    }
-  }
+  const scan: Sweep = {
+    timetable,
+    deadlines,
+    inReach: new Int32Array(timetable.isEstimated.length * LIMITS),
+    openings: Array.from({ length: latest + 1 }, () => []),
+    leadTimes: new Uint8Array(timetable.platformCount * LIMITS * GOALS_A_SWEEP).fill(NO_ROUTE),
+  };
 
   goals.forEach(({ deadline, exits }, goal) => {
     for (const { platform, minutes } of exits) {
       for (let limit = 0; limit <= MOST_TRANSFERS; limit++)
-        mustAlightBy(deadline - minutes, platform, limit, 1 << goal);
+        alightBy(scan, deadline - minutes, platform, limit, 1 << goal);
     }
   });
-  for (let minute = latest; minute >= earliest; minute--) goBackThrough(minute);
-  return results;
+  for (let minute = latest; minute >= earliest; minute--) goBackThrough(scan, minute);
+  return goals.map((_, goal) => scan.leadTimes.subarray(goal));
 }
 
-function lowestBit(word: number): number {
-  return 31 - Math.clz32(word & -word);
+function goBackThrough(scan: Sweep, minute: number): void {
+  const { timetable, inReach, openings } = scan;
+  const { platformCount, isEstimated, from, to, firstMoveAt } = timetable;
+  const opening = openings.pop()!;
+  for (let at = 0; at < opening.length; at += 2) inReach[opening[at]!]! |= opening[at + 1]!;
+
+  for (let move = firstMoveAt[minute + 1]! - 1, first = firstMoveAt[minute]!; move >= first; move--) {
+    const before = from[move]!;
+    const after = to[move]!;
+    const byAnyWay = inReach[after * LIMITS + MOST_TRANSFERS]!;
+    if (byAnyWay === 0) continue;
+    if (isEstimated[after]) inReach[after * LIMITS + VIA_ESTIMATE]! |= byAnyWay;
+    for (let limit = 0; limit < LIMITS; limit++) {
+      const gained = inReach[after * LIMITS + limit]! & ~inReach[before * LIMITS + limit]!;
+      inReach[before * LIMITS + limit]! |= gained;
+      if (before < platformCount && gained !== 0) lastTrainLeaves(scan, minute, before, limit, gained);
+    }
+  }
+}
+
+function lastTrainLeaves(scan: Sweep, minute: number, platform: number, limit: number, goals: number): void {
+  const { timetable, deadlines, leadTimes } = scan;
+  for (let rest = goals; rest !== 0; rest &= rest - 1) {
+    const goal = 31 - Math.clz32(rest & -rest);
+    leadTimes[(platform * LIMITS + limit) * GOALS_A_SWEEP + goal] = Math.min(deadlines[goal]! - minute, NO_ROUTE);
+  }
+  if (limit === MOST_TRANSFERS) return;
+  const beforeChanging = limit === VIA_ESTIMATE ? limit : limit + 1;
+  for (const change of timetable.changesInto[platform]!) {
+    alightBy(scan, minute - change.minutes, change.platform, beforeChanging, goals);
+  }
+}
+
+/** Notes that some goals are in reach of whoever gets off at a platform by a minute that the sweep has yet to come to. */
+function alightBy(
+  { timetable, inReach, openings }: Sweep,
+  minute: number,
+  platform: number,
+  limit: number,
+  goals: number,
+): void {
+  const place = alightedState(timetable.platformCount, platform) * LIMITS + limit;
+  if (minute >= 0 && (goals & ~inReach[place]!) !== 0) openings[minute]!.push(place, goals);
 }

@@ -1,9 +1,9 @@
+import { sumBy } from 'es-toolkit';
 import {
   type Link,
   MORNING,
   type Network,
   arrivalAt,
-  byRunningOrder,
   canAlightAt,
   canBoardAt,
   departureAt,
@@ -39,51 +39,62 @@ function aboardState(platformCount: number, trip: number): number {
 
 export function layOut(network: Network): Timetable {
   const platformCount = network.platforms.length;
-  const moves = listMoves(network);
-
-  // A counting sort, which keeps the moves of one minute in their order along each train.
-  const firstMoveAt = new Int32Array(MORNING.last + 2);
-  moves((minute) => firstMoveAt[minute + 1]!++);
-  for (let minute = 1; minute < firstMoveAt.length; minute++) firstMoveAt[minute]! += firstMoveAt[minute - 1]!;
-  const from = new Int32Array(firstMoveAt.at(-1)!);
-  const to = new Int32Array(from.length);
-  const nextAt = firstMoveAt.slice();
-  moves((minute, fromState, toState) => {
-    const move = nextAt[minute]!++;
-    from[move] = fromState;
-    to[move] = toState;
-  });
+  const isEstimated = new Uint8Array(aboardState(platformCount, network.trips.length));
+  network.trips.forEach(({ line }, trip) => (isEstimated[aboardState(platformCount, trip)] = Number(line.estimated)));
 
   const changesInto = network.platforms.map((): Link[] => []);
   network.changes.forEach((links, platform) => {
     for (const link of links) changesInto[link.platform]!.push({ platform, minutes: link.minutes });
   });
-  const isEstimated = new Uint8Array(aboardState(platformCount, network.trips.length));
-  network.trips.forEach(({ line }, trip) => (isEstimated[aboardState(platformCount, trip)] = Number(line.estimated)));
+  const { from, to, firstMoveAt } = sortByMinute(listMoves(network));
   return { platformCount, isEstimated, from, to, firstMoveAt, changesInto };
 }
 
-type MoveVisitor = (minute: number, from: number, to: number) => void;
+interface Moves {
+  count: number;
+  minutes: Int16Array;
+  from: Int32Array;
+  to: Int32Array;
+}
 
-function listMoves({ platforms, trips }: Network): (visit: MoveVisitor) => void {
-  const isInMorning = (minute: number): boolean => minute >= MORNING.first && minute <= MORNING.last;
-  const order = [...trips.keys()].sort((a, b) => byRunningOrder(trips[a]!, trips[b]!));
-  return (visit) => {
-    for (const index of order) {
-      const trip = trips[index]!;
-      const aboard = aboardState(platforms.length, index);
-      for (let call = 0; call < trip.schedule.platforms.length; call++) {
-        const platform = trip.schedule.platforms[call]!;
-        const arrival = arrivalAt(trip, call);
-        const departure = departureAt(trip, call);
-        if (canAlightAt(trip, call) && isInMorning(arrival))
-          visit(arrival, aboard, alightedState(platforms.length, platform));
-        if (canBoardAt(trip, call) && isInMorning(departure)) visit(departure, platform, aboard);
-      }
-      if (!isInMorning(endOf(trip))) continue;
-      for (const next of trip.continuesAs) visit(endOf(trip), aboard, aboardState(platforms.length, next));
+/** Train by train, and in order along each. */
+function listMoves({ platforms, trips }: Network): Moves {
+  const most = sumBy(trips, ({ schedule, continuesAs }) => 2 * schedule.platforms.length + continuesAs.length);
+  const moves = { count: 0, minutes: new Int16Array(most), from: new Int32Array(most), to: new Int32Array(most) };
+  trips.forEach((trip, index) => {
+    const aboard = aboardState(platforms.length, index);
+    for (let call = 0; call < trip.schedule.platforms.length; call++) {
+      const platform = trip.schedule.platforms[call]!;
+      if (canAlightAt(trip, call))
+        addMove(moves, arrivalAt(trip, call), aboard, alightedState(platforms.length, platform));
+      if (canBoardAt(trip, call)) addMove(moves, departureAt(trip, call), platform, aboard);
     }
-  };
+    for (const next of trip.continuesAs) addMove(moves, endOf(trip), aboard, aboardState(platforms.length, next));
+  });
+  return moves;
+}
+
+function addMove(moves: Moves, minute: number, from: number, to: number): void {
+  if (minute < MORNING.first || minute > MORNING.last) return;
+  const move = moves.count++;
+  moves.minutes[move] = minute;
+  moves.from[move] = from;
+  moves.to[move] = to;
+}
+
+/** A counting sort, which keeps the moves of one minute in their order. */
+function sortByMinute(moves: Moves): Pick<Timetable, 'from' | 'to' | 'firstMoveAt'> {
+  const { count, minutes } = moves;
+  const firstMoveAt = new Int32Array(MORNING.last + 2);
+  for (let move = 0; move < count; move++) firstMoveAt[minutes[move]!]!++;
+  for (let minute = 1; minute < firstMoveAt.length; minute++) firstMoveAt[minute]! += firstMoveAt[minute - 1]!;
+  const [from, to] = [new Int32Array(count), new Int32Array(count)];
+  for (let move = count - 1; move >= 0; move--) {
+    const place = --firstMoveAt[minutes[move]!]!;
+    from[place] = moves.from[move]!;
+    to[place] = moves.to[move]!;
+  }
+  return { from, to, firstMoveAt };
 }
 
 /** What leaves from one platform, in order. */
@@ -111,12 +122,13 @@ export function reversedMinute(minute: number): number {
 
 /** The morning run backwards, so that the latest way to a place is the earliest way from it. */
 export function reversed(timetable: Timetable, { changes }: Network): Timetable {
-  const { platformCount, from, to, firstMoveAt } = timetable;
+  const { platformCount, isEstimated, from, to, firstMoveAt } = timetable;
   // Boarding becomes alighting, so a platform's two states trade places.
   const opposite = (state: number): number =>
     state < 2 * platformCount ? (state + platformCount) % (2 * platformCount) : state;
   return {
-    ...timetable,
+    platformCount,
+    isEstimated,
     from: to.map(opposite).reverse(),
     to: from.map(opposite).reverse(),
     firstMoveAt: firstMoveAt.map((_, minute) => to.length - (firstMoveAt[reversedMinute(minute) + 1] ?? to.length)),
