@@ -1,7 +1,8 @@
 import type { SiteReading, SiteStatus } from '@kayoeru/contract/news';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import type { ReactNode } from 'react';
-import { ListRow, RowGroup } from '@/components';
+import { type ReactNode, useState } from 'react';
+import { Glyph, ListRow, RowGroup } from '@/components';
 import { useFormats } from '@/core/text/format';
 import { defineTexts } from '@/core/text/texts';
 import { useOpenLink } from '../browser/links';
@@ -10,6 +11,8 @@ import { newsApi } from './repository';
 
 type PageKind = 'events' | 'news';
 
+const MOST_UNFOLDED = 2;
+
 /** Tells "the school has announced nothing" from "we could not look". */
 export function useSiteState(kind: PageKind, schoolId: string): SiteReading['state'] | undefined {
   return newsApi.useNewsQuery(schoolId).data?.sites[0]?.[kind].state;
@@ -17,13 +20,23 @@ export function useSiteState(kind: PageKind, schoolId: string): SiteReading['sta
 
 /** Lists the sites, of one school or of the favourites, whose pages are not up to date here, and links to them. */
 export function SiteNotice({ kind, schoolId }: { kind: PageKind; schoolId?: string }): ReactNode {
+  const t = useText();
+  const [isFolded, setFolded] = useState(true);
   const behind = newsApi.useNewsQuery(schoolId).data?.sites.filter((site) => site[kind].state !== 'ok') ?? [];
   if (behind.length === 0) return null;
   return (
     <RowGroup quiet>
-      {behind.map((site) => (
-        <SiteRow key={site.school.id} site={site} reading={site[kind]} />
-      ))}
+      {behind.length > MOST_UNFOLDED && isFolded ? (
+        <ListRow
+          icon={CloudAlert}
+          tint="amber"
+          title={t('several', { count: behind.length })}
+          trailing={<Glyph icon={ChevronDown} tone="muted" />}
+          onPress={() => setFolded(false)}
+        />
+      ) : (
+        behind.map((site) => <SiteRow key={site.school.id} site={site} reading={site[kind]} />)
+      )}
     </RowGroup>
   );
 }
@@ -53,6 +66,7 @@ function SiteRow({
 }
 
 const useText = defineTexts({
+  several: { ja: '{{count}}校のサイトを読み取れていません', en: '{{count}} sites are not up to date here' },
   site: { ja: '{{school}}の公式サイト', en: 'Official site of {{school}}' },
   notRead: { ja: 'まだ読み込んでいません。直接ご確認ください', en: 'Not read yet. Check the site itself.' },
   unreadable: {
