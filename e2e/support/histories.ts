@@ -50,7 +50,7 @@ export const HISTORY_CASES: Record<string, { scores: Yearly; passes: Yearly }> =
   'one year': { scores: [47], passes: [2] },
   'eight years': { scores: [30, 70, 40, 44, 49, 53, 58, 63], passes: [900, 900, 10, 20, 30, 40, 50, 60] },
   'all values equal': { scores: [50, 50, 50, 50, 50, 50], passes: [40, 40, 40, 40, 40, 40] },
-  'a zero year': { scores: [36, 35, 36, 37, 36, 37], passes: [6, 0, _, 4, 0, 8] },
+  'a zero year': { scores: [36, 35, _, 37, 36, 37], passes: [6, 0, _, 4, 0, 8] },
   'a count above 1,000': { scores: [66, 67, 67, 68, 67, 68], passes: [640, 708, 690, 1062, 822, 840] },
 };
 

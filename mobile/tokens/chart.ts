@@ -10,6 +10,7 @@ export const chartSize = {
   valueLabel: 15,
   widestBar: 44,
   swatch: 12,
+  gapLabel: 40,
 } as const;
 
 /** Lines differ in their marker and dashes as well as in colour. */
@@ -34,7 +35,7 @@ export const barFills = [
   { light: '#BFD8FD', dark: '#2A4C8C', hatched: false },
   { light: '#C9CED6', dark: '#52525B', hatched: true },
   { light: '#0E7490', dark: '#8CE3F2', hatched: true },
-  { light: '#DDD3FD', dark: '#433473', hatched: false },
   { light: '#8B5CF6', dark: '#A78BFA', hatched: true },
   { light: '#374151', dark: '#F4F4F5', hatched: false },
+  { light: '#DDD3FD', dark: '#433473', hatched: false },
 ] as const satisfies readonly BarFill[];

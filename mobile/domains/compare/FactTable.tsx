@@ -1,4 +1,4 @@
-import { LONGEST_COMMUTE, MINUTES_TO_STATION } from '@kayoeru/contract/commute';
+import { type Commute, LONGEST_COMMUTE, MINUTES_TO_STATION } from '@kayoeru/contract/commute';
 import { EXAM_SUBJECTS } from '@kayoeru/contract/exam';
 import { type SchoolDetail, appliesToChild } from '@kayoeru/contract/school';
 import { toMinutes } from '@kayoeru/contract/time';
@@ -29,7 +29,10 @@ export function FactTable({ schools }: { schools: readonly SchoolDetail[] }): Re
   const scaleName = useScaleName();
   const { facts } = useFormats();
   const { scoreScale, schoolStartTime } = useProfile();
-  const cellOf = useCells();
+  const common = useCommonText();
+  // Where every commute is an estimate, the row's name says so once.
+  const estimates = schools.every(({ commute }) => commute?.estimated) && common('estimate');
+  const cellOf = useCells(({ estimated }) => estimated && !estimates && common('estimate'));
   return (
     <Section title={t('facts')}>
       <RowGroup role="table" aria-label={t('facts')}>
@@ -37,9 +40,18 @@ export function FactTable({ schools }: { schools: readonly SchoolDetail[] }): Re
           title={facts(word('score'), scaleName(scoreScale))}
           cells={markLeaders(schools.map(cellOf.score), Math.max, t('highest'))}
         />
-        <FactRow title={word('commute')} cells={markLeaders(schools.map(cellOf.minutes), Math.min, t('shortest'))} />
-        <FactRow title={t('transfers')} cells={markLeaders(schools.map(cellOf.transfers), Math.min, t('fewest'))} />
-        <FactRow title={word('leaveHome')} cells={markLeaders(schools.map(cellOf.departure), Math.max, t('latest'))} />
+        <FactRow
+          title={facts(word('commute'), estimates)}
+          cells={markLeaders(schools.map(cellOf.minutes), Math.min, t('shortest'))}
+        />
+        <FactRow
+          title={facts(t('transfers'), estimates)}
+          cells={markLeaders(schools.map(cellOf.transfers), Math.min, t('fewest'))}
+        />
+        <FactRow
+          title={facts(word('leaveHome'), estimates)}
+          cells={markLeaders(schools.map(cellOf.departure), Math.max, t('latest'))}
+        />
         <FactRow title={word('passRate')} cells={markLeaders(schools.map(cellOf.passRate), Math.max, t('highest'))} />
         <FactRow words title={t('subjects')} cells={schools.map(cellOf.subjects)} />
         <FactRow words title={word('returneeExam')} cells={schools.map(cellOf.returnee)} />
@@ -58,16 +70,14 @@ type CellMakers = Record<
 > &
   Record<'subjects' | 'returnee', (school: SchoolDetail) => Cell>;
 
-function useCells(): CellMakers {
+function useCells(estimate: (commute: Commute) => string | false): CellMakers {
   const t = useText();
   const word = useSchoolWord();
-  const common = useCommonText();
   const sourceText = useScoreSourceText();
   const subjectsName = useSubjectsName();
   const units = useUnits();
   const { childSex } = useProfile();
   const notes = (...all: (string | false)[]): string => all.filter(Boolean).join('\n');
-  const estimate = ({ estimated }: { estimated: boolean }): string | false => estimated && common('estimate');
 
   return {
     score: ({ score, scoreSource }) =>

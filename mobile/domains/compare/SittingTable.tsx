@@ -42,13 +42,15 @@ function HalfDayRow({ date, slot, sittings, clash }: HalfDay): ReactNode {
   const slotName = useSlotName();
   const sexName = useGenderName();
   const { day } = useFormats();
-  const { scoreScale } = useProfile();
+  const { scoreScale, childSex } = useProfile();
 
   function cellOf(own: readonly ExamSession[]): Cell {
     const rated = own.filter(({ scores }) => scores[scoreScale] !== undefined);
     return {
       value: uniq(own.map(({ label }) => label)).join('\n'),
-      note: rated.map(({ sex, scores }) => `${sex ? sexName(sex) : word('score')} ${scores[scoreScale]}`).join('\n'),
+      note: rated
+        .map(({ sex, scores }) => `${sex && !childSex ? sexName(sex) : word('score')} ${scores[scoreScale]}`)
+        .join('\n'),
       tint: own.length === 0 ? undefined : TINTS[clash ?? 'free'],
     };
   }

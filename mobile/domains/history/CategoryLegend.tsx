@@ -45,8 +45,14 @@ export function CategoryLegend({ categories, aloneId, onChange }: Props): ReactN
 const useText = defineTexts({ alone: { ja: '{{name}}だけを表示', en: '{{name}} only' } });
 
 const useStyles = themedStyles((palette) => ({
-  legend: { marginVertical: -space.sm, columnGap: space.xs },
-  target: { justifyContent: 'center', maxWidth: '100%', minHeight: size.target, borderRadius: corner.tile },
+  legend: { marginVertical: -space.sm, marginHorizontal: -space.xxs },
+  target: {
+    justifyContent: 'center',
+    paddingHorizontal: space.xxs,
+    maxWidth: '100%',
+    minHeight: size.target,
+    borderRadius: corner.tile,
+  },
   entry: {
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,

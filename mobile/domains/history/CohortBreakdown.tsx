@@ -62,7 +62,7 @@ function CategoryPasses({ cohort, category }: { cohort: Cohort; category: Catego
       </Row>
       <Row wrap gap="none" style={styles.universities}>
         {universities.map(({ name, count }) => (
-          <Text key={name} variant="caption" tone="muted">
+          <Text key={name} variant="caption" tone="muted" style={styles.university}>
             {name} {units.passes.brief(count)}
           </Text>
         ))}
@@ -72,6 +72,7 @@ function CategoryPasses({ cohort, category }: { cohort: Cohort; category: Catego
 }
 
 const styles = StyleSheet.create({
+  university: { marginRight: space.md },
   share: { minWidth: space.huge },
-  universities: { columnGap: space.md, paddingLeft: chartSize.swatch + space.sm },
+  universities: { paddingLeft: chartSize.swatch + space.sm },
 });

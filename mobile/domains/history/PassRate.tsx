@@ -1,7 +1,7 @@
 import { type PassRateSum, TOP_CATEGORY } from '@kayoeru/contract/history';
 import type { SchoolDetail } from '@kayoeru/contract/school';
 import type { ReactNode } from 'react';
-import { Card, Column, Row, Text } from '@/components';
+import { Card, Row, Text } from '@/components';
 import { useFormats } from '@/core/text/format';
 import { defineTexts } from '@/core/text/texts';
 import { useSchoolWord } from '../school/vocabulary';
@@ -28,16 +28,14 @@ export function PassRate({ school: { topUniPassRate, passRateSum } }: { school: 
   return (
     <Card quiet accessible padding="md" testID="pass-rate">
       <Row>
-        <Column grow>
-          <Text variant="small" bold>
-            {word('passRate')}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {passRateSum ? sumText(passRateSum) : t('entered')}
-          </Text>
-        </Column>
+        <Text variant="small" bold grow>
+          {word('passRate')}
+        </Text>
         <Text variant="title">{units.share.full(topUniPassRate)}</Text>
       </Row>
+      <Text variant="caption" tone="muted">
+        {passRateSum ? sumText(passRateSum) : t('entered')}
+      </Text>
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BarChart, type stackDataItem } from 'react-native-gifted-charts';
 import { usePalette, useScheme } from '@/core/theme/theme';
 import { corner, space } from '@/tokens';
@@ -7,7 +7,7 @@ import { type BarFill, chartSize } from '@/tokens/chart';
 import { type Series, footnoteMark, knownFigures } from '../series';
 import type { Unit } from '../units';
 import { Hatching } from './Fill';
-import { Plot, chartLayer } from './Plot';
+import { HEADROOM, Plot, chartLayer } from './Plot';
 import { useSummary } from './summary';
 import { ValueLabel } from './ValueLabel';
 
@@ -59,7 +59,9 @@ export function BarPlot({ years, chosenYear, layers, total, unit }: Props): Reac
         const barWidth = Math.min(chartSize.widestBar, width * BAR_SHARE_OF_COLUMN);
         return (
           <>
-            <View testID="bars" style={chartLayer}>
+            <View style={[styles.baseline, { backgroundColor: hairline }]} />
+            {/* The library's own initial spacing counts twice on the web. */}
+            <View testID="bars" style={[chartLayer, { left: (width - barWidth) / 2 }]}>
               <BarChart
                 stackData={bars}
                 disablePress
@@ -68,18 +70,17 @@ export function BarPlot({ years, chosenYear, layers, total, unit }: Props): Reac
                 width={width * years.length}
                 barWidth={barWidth}
                 spacing={width - barWidth}
-                initialSpacing={(width - barWidth) / 2}
+                initialSpacing={0}
                 endSpacing={0}
                 stackBorderTopLeftRadius={corner.mark}
                 stackBorderTopRightRadius={corner.mark}
                 maxValue={highest}
                 noOfSections={1}
-                hideRules
-                hideYAxisText
+                hideAxesAndRules
                 yAxisLabelWidth={0}
-                yAxisExtraHeight={0}
+                yAxisExtraHeight={HEADROOM}
                 yAxisThickness={0}
-                xAxisColor={hairline}
+                xAxisThickness={0}
               />
             </View>
             {total.figures.map(
@@ -101,3 +102,5 @@ export function BarPlot({ years, chosenYear, layers, total, unit }: Props): Reac
     </Plot>
   );
 }
+
+const styles = StyleSheet.create({ baseline: { position: 'absolute', top: HEIGHT, left: 0, right: 0, height: 1 } });

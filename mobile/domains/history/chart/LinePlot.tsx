@@ -12,9 +12,9 @@ import type { Unit } from '../units';
 import { type Axis, sectionsOf } from './axis';
 import type { Line } from './line';
 import { Marker } from './Marker';
-import { Plot, chartLayer } from './Plot';
+import { HEADROOM, Plot, chartLayer } from './Plot';
 import { useSummary } from './summary';
-import { extentOf, placeLabels } from './value-labels';
+import { placeLabels } from './value-labels';
 import { ValueLabel } from './ValueLabel';
 
 export interface LinePlotProps {
@@ -42,10 +42,10 @@ export function LinePlot({ years, lines, unit, axisFor }: LinePlotProps): ReactN
       return { ...label, tone: isTinted ? label.line.tint : undefined };
     }),
   );
-  const reach = extentOf(labels);
+  const tops = labels.map(({ labelTop }) => labelTop);
   const margin = {
-    top: Math.max(space.md, -reach.top),
-    bottom: Math.max(space.sm, reach.bottom - height),
+    top: Math.max(space.md, -Math.min(...tops)),
+    bottom: Math.max(space.sm, Math.max(...tops) + chartSize.valueLabel - height),
     left: chartSize.axisLabels,
   };
 
@@ -129,7 +129,7 @@ function RulesAndLines({ lines, axis, height, columns, columnWidth }: Drawing): 
         yAxisLabelTexts={range(axis.min, axis.max + 1, axis.step).map(String)}
         yAxisLabelWidth={chartSize.axisLabels}
         yAxisTextStyle={[typeScale.micro, { color: muted }]}
-        yAxisExtraHeight={0}
+        yAxisExtraHeight={HEADROOM}
         yAxisThickness={0}
         xAxisColor={hairline}
         rulesColor={hairline}

@@ -17,7 +17,7 @@ import { YearTable } from './YearTable';
 /** Some lines with their legend, or the table of their figures. */
 export function Lines({ view, ...plot }: LinePlotProps & { view: ChartView }): ReactNode {
   const { years, lines, unit } = plot;
-  const gapsText = useGapsText(years);
+  const gapsText = useGapsText(years, lines);
   if (view === 'table') return <YearTable years={years} rows={lines.map((line) => ({ ...line, write: unit.brief }))} />;
   return (
     <>
@@ -29,7 +29,7 @@ export function Lines({ view, ...plot }: LinePlotProps & { view: ChartView }): R
               <LineSample line={line} />
               <Column grow>
                 <Text variant="small">{line.name}</Text>
-                {line.figures.includes(null) && (
+                {gapsText(line) !== null && (
                   <Text variant="micro" tone="muted">
                     {gapsText(line)}
                   </Text>
@@ -62,14 +62,16 @@ function LineSample({ line }: { line: Line }): ReactNode {
 }
 
 /** The plot labels only the years that every line lacks, so the legend names each line's own. */
-function useGapsText(years: readonly number[]): (line: Line) => string {
+function useGapsText(years: readonly number[], lines: readonly Line[]): (line: Line) => string | null {
   const t = useText();
   const history = useHistoryText();
   const { facts } = useFormats();
-  return ({ figures }) =>
-    knownFigures(figures).length === 0
-      ? history('noData')
-      : t('gaps', { years: facts(...years.filter((_, column) => figures[column] === null).map(String)) });
+  const isDrawn = (column: number): boolean => lines.some(({ figures }) => figures[column] !== null);
+  return ({ figures }) => {
+    if (knownFigures(figures).length === 0) return history('noData');
+    const own = years.filter((_, column) => figures[column] === null && isDrawn(column));
+    return own.length > 0 ? t('gaps', { years: facts(...own.map(String)) }) : null;
+  };
 }
 
 const useText = defineTexts({ gaps: { ja: '{{years}}年はデータなし', en: 'No data for {{years}}' } });

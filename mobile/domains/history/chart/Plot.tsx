@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Row, Text } from '@/components';
 import { themedStyles } from '@/core/theme/theme';
 import { corner, space } from '@/tokens';
+import { chartSize } from '@/tokens/chart';
 import { stretchesWhere } from '../series';
 import { useHistoryText } from '../texts';
 
@@ -28,6 +29,7 @@ export function Plot({ summary, years, chosenYear, missing, height, margin, chil
   const [width, setWidth] = useState(0);
   const column = (width - margin.left) / years.length;
   const gaps = stretchesWhere(missing).map(({ first, last }) => ({
+    top: (height - chartSize.gapLabel) / 2,
     left: margin.left + first * column + space.xxs,
     width: (last - first + 1) * column - 2 * space.xxs,
   }));
@@ -77,8 +79,11 @@ export function Plot({ summary, years, chosenYear, missing, height, margin, chil
   );
 }
 
-/** Lays a chart of the library exactly over the plot. The library leaves ten points above its highest rule. */
-export const chartLayer = StyleSheet.create({ flush: { position: 'absolute', top: -10, left: 0, right: 0 } }).flush;
+/** The room that the library is given above its highest rule, so that it clips no line. */
+export const HEADROOM = space.sm;
+
+/** Lays a chart of the library exactly over the plot. */
+export const chartLayer: ViewStyle = { position: 'absolute', top: -HEADROOM, left: 0, right: 0 };
 
 const useStyles = themedStyles((palette) => ({
   // The library's own box runs on below the axis, where it would take taps from what follows.
@@ -92,8 +97,7 @@ const useStyles = themedStyles((palette) => ({
   },
   gap: {
     position: 'absolute',
-    top: space.xs,
-    bottom: space.xs,
+    height: chartSize.gapLabel,
     justifyContent: 'center',
     borderRadius: corner.small,
     backgroundColor: palette.surface,

@@ -4,7 +4,7 @@ export interface Axis {
   step: number;
 }
 
-const MOST_SECTIONS = 5;
+const MOST_SECTIONS = 6;
 const SCORE_STEPS = [4, 5, 10, 20, 50];
 
 /**
