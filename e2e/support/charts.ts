@@ -20,7 +20,10 @@ export function readChart(chart: Locator) {
     const byYear = (things: typeof years) =>
       years.map((year) => things.filter(({ x }) => Math.abs(x - year.x) < 2).sort((a, b) => a.y - b.y));
 
-    const paths = find('[data-testid=lines] path').filter(({ box }) => box.width > 5);
+    // The rules are paths too, a point thick.
+    const paths = find('[data-testid=lines] path').filter(
+      ({ node, box }) => box.width > 5 && Number(node.getAttribute('stroke-width')) > 1,
+    );
     const ends = paths.flatMap(({ node }) => {
       const path = node as SVGPathElement;
       return [0, path.getTotalLength()].map((length) =>
