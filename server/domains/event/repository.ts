@@ -8,7 +8,7 @@ import {
 } from '@kayoeru/contract/event';
 import type { SchoolScope } from '@kayoeru/contract/school';
 import { dayOf, shiftDay, toTimestamp } from '@kayoeru/contract/time';
-import { type SQL, and, asc, desc, eq, gte, inArray, sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, and, asc, desc, eq, gte, inArray, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { groupBy } from 'es-toolkit';
 import type { Db } from '../../core/database';
@@ -102,6 +102,6 @@ export async function setSwitches(
 }
 
 /** `isPast` of the contract, for a statement. */
-export function isOver(now: Date): SQL {
+export function isOver(now: Date | Placeholder): SQL {
   return sql`greatest(moment_end(${events.startsAt}), moment_end(${events.endsAt})) <= ${now}`;
 }

@@ -8,7 +8,7 @@ import { schools } from '../school/model';
 import { findFacts } from './facts';
 import { mailDueAt } from './mail';
 import { type Announcement, announcements, notifications } from './model';
-import { SWITCH_JOINS, isWanted } from './wanted';
+import { isWanted, joinSwitches } from './wanted';
 
 const DIGEST_HEADLINES = 3;
 
@@ -30,19 +30,28 @@ export async function fanOut(tx: Db, announcementId: number, now: Date): Promise
     .update(announcements)
     .set({ ...findings, fannedOutAt: now })
     .where(isThisOne);
-  if (!findings) return [];
+  return findings ? storeNotifications(tx, { ...announcement, ...findings }, now) : [];
+}
 
+async function storeNotifications(tx: Db, announcement: Announcement, now: Date): Promise<number[]> {
+  const mailDue = sql`case when ${profiles.emailFallback} then ${mailDueAt(announcement.facts, now)}::timestamptz end`;
+  const rows = tx
+    .select({
+      userId: profiles.id,
+      announcementId: announcements.id,
+      ownFacts: sql`audience.own_facts`,
+      createdAt: announcements.fannedOutAt,
+      mailDue,
+    })
+    .from(announcements)
+    .crossJoin(sql`(${audienceOf(announcement)}) as audience (user_id, own_facts)`)
+    .innerJoin(profiles, eq(profiles.id, sql`audience.user_id`))
+    .$dynamic();
   const stored = await selectRows<{ id: string }>(
     tx,
     sql`
       insert into ${notifications} (user_id, announcement_id, own_facts, created_at, mail_due_at)
-      select ${profiles.id}, ${announcements.id}, audience.own_facts, ${now}::timestamptz,
-        case when ${profiles.emailFallback} then ${mailDueAt(findings.facts, now)}::timestamptz end
-      from ${announcements}
-      cross join (${audienceOf(announcement)}) as audience (user_id, own_facts)
-      join ${profiles} on ${profiles.id} = audience.user_id
-      ${SWITCH_JOINS}
-      where ${isThisOne} and ${isWanted(now)}
+      ${joinSwitches(rows).where(and(eq(announcements.id, announcement.id), isWanted(now)))}
       on conflict (announcement_id, user_id) do nothing
       returning id`,
   );

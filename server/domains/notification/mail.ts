@@ -37,7 +37,7 @@ export interface MailJob {
 }
 
 /** When a notification goes by e-mail if no device has shown it. Null unless it is urgent. */
-export function mailDueAt(facts: Facts | null | undefined, now: Date): Date | null {
+export function mailDueAt(facts: Facts | null, now: Date): Date | null {
   const isUrgent =
     facts?.kind === 'event_changed'
       ? isCalledOff(facts.changes)

@@ -2,12 +2,12 @@ import type { Language } from '@kayoeru/contract/language';
 import { MOST_NOTIFICATIONS_LISTED, type StoredNotification } from '@kayoeru/contract/notification';
 import { DAY_MS, toTimestamp } from '@kayoeru/contract/time';
 import { type SQL, and, desc, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
-import { type Db, selectRows } from '../../core/database';
+import type { Db } from '../../core/database';
 import { sessions } from '../auth/model';
 import { profiles } from '../profile/model';
 import { alertMails, announcements, notifications, scheduledReminders } from './model';
-import { SWITCH_JOINS } from './wanted';
-import { type Facts, wordsOf } from './words';
+import { joinSwitches } from './wanted';
+import { wordsOf } from './words';
 
 const DAYS_KEPT = 90;
 
@@ -16,38 +16,50 @@ export interface Addressed {
   notification: StoredNotification;
 }
 
-interface Row extends Pick<StoredNotification, 'id' | 'eventId' | 'schoolId' | 'questionId' | 'read'> {
-  createdAt: string | Date;
-  facts: Facts;
-  recipient: Addressed['recipient'];
+const COLUMNS = {
+  id: notifications.id,
+  createdAt: notifications.createdAt,
+  readAt: notifications.readAt,
+  ownFacts: notifications.ownFacts,
+  announcementId: announcements.id,
+  facts: announcements.facts,
+  eventId: announcements.eventId,
+  schoolId: announcements.schoolId,
+  questionId: announcements.questionId,
+  recipient: { id: profiles.id, email: profiles.email, language: profiles.language },
+};
+
+type AddressedReader = (placeholders?: Record<string, unknown>) => Promise<Addressed[]>;
+
+/** Reads notifications in their recipients' languages, oldest first. With a name, the statement is planned once. */
+export function prepareAddressed(db: Db, condition: SQL | undefined, name = ''): AddressedReader {
+  const query = db
+    .select(COLUMNS)
+    .from(notifications)
+    .innerJoin(announcements, eq(announcements.id, notifications.announcementId))
+    .innerJoin(profiles, eq(profiles.id, notifications.userId))
+    .$dynamic();
+  const statement = joinSwitches(query).where(condition).orderBy(notifications.id).prepare(name);
+
+  return async (placeholders) => {
+    // A batch is mostly one announcement, which is then worded once.
+    const worded = new Map<string, ReturnType<typeof wordsOf>>();
+    return (await statement.execute(placeholders)).flatMap((row) => {
+      const { id, recipient, eventId, schoolId, questionId } = row;
+      const facts = row.ownFacts ?? row.facts;
+      if (!facts) return [];
+      const key = row.ownFacts ? `${id}` : `${row.announcementId} ${recipient.language}`;
+      const words = worded.get(key) ?? wordsOf(facts, recipient.language);
+      worded.set(key, words);
+      const state = { id: String(id), createdAt: toTimestamp(row.createdAt), read: row.readAt !== null };
+      return { recipient, notification: { kind: facts.kind, ...words, eventId, schoolId, questionId, ...state } };
+    });
+  };
 }
 
-/** Notifications in their recipients' languages, oldest first. The condition may use `isWanted`. */
-export async function readAddressed(db: Db, condition: SQL | undefined): Promise<Addressed[]> {
-  const rows = await selectRows<Row>(
-    db,
-    sql`
-      select ${notifications.id}::text, ${notifications.createdAt} as "createdAt",
-        ${notifications.readAt} is not null as read, ${announcements.eventId} as "eventId",
-        ${announcements.schoolId} as "schoolId", ${announcements.questionId} as "questionId",
-        coalesce(${notifications.ownFacts}, ${announcements.facts}) as facts,
-        json_build_object('id', ${profiles.id}, 'email', ${profiles.email}, 'language', ${profiles.language}) as recipient
-      from ${notifications}
-      join ${announcements} on ${announcements.id} = ${notifications.announcementId}
-      join ${profiles} on ${profiles.id} = ${notifications.userId}
-      ${SWITCH_JOINS}
-      where ${condition}
-      order by ${notifications.id}`,
-  );
-  return rows.map(({ recipient, facts, createdAt, ...rest }) => ({
-    recipient,
-    notification: {
-      ...rest,
-      kind: facts.kind,
-      ...wordsOf(facts, recipient.language),
-      createdAt: toTimestamp(new Date(createdAt)),
-    },
-  }));
+/** The condition may use `isWanted`. */
+export function readAddressed(db: Db, condition: SQL | undefined): Promise<Addressed[]> {
+  return prepareAddressed(db, condition)();
 }
 
 /** For `readAddressed`: the notification is a reminder that one of these sign-ins shows by itself. */

@@ -13,7 +13,7 @@ import type { Context } from '../../core/context';
 import type { Api } from '../../core/http';
 import { hashSecret } from '../../core/secret';
 import { bearerToken } from '../auth/guard';
-import { type Device, readFeed } from './feed';
+import { type Device, feedReader } from './feed';
 import { comingReminders, replaceScheduled } from './reminders';
 import { listNotifications, markNotifications } from './repository';
 import { unsubscribeRoutes } from './unsubscribe';
@@ -51,6 +51,7 @@ function listRoutes(api: Api, { db, clock }: Context): void {
 }
 
 async function feedRoute(api: Api, { database, db, clock }: Context): Promise<void> {
+  const readFeed = feedReader(db);
   const room = await openWaitingRoom(database);
   api.addHook('preClose', async () => room.close());
 
@@ -59,7 +60,7 @@ async function feedRoute(api: Api, { database, db, clock }: Context): Promise<vo
     { schema: { summary: 'Wait for notifications to show', querystring: FeedQuery, response: { 200: Feed } } },
     async (request) => {
       const { cursor, wait } = request.query;
-      const read = (): Promise<Feed> => readFeed(db, deviceOf(request), cursor, clock.now());
+      const read = (): Promise<Feed> => readFeed(deviceOf(request), cursor, clock.now());
       const place = room.enter(request.user.id, wait * 1000);
       try {
         const feed = await read();

@@ -1,17 +1,21 @@
 import type { NotificationKind } from '@kayoeru/contract/notification';
 import type { AlertTopic } from '@kayoeru/contract/outlook';
-import { type SQL, sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, and, eq, sql } from 'drizzle-orm';
+import type { PgSelect } from 'drizzle-orm/pg-core';
 import { eventPrefs, events } from '../event/model';
 import { isOver } from '../event/repository';
 import { favorites } from '../favorite/model';
 import { profiles } from '../profile/model';
 import { announcements } from './model';
 
-/** What `isWanted` reads, for a statement that already has `announcements` and `profiles`. */
-export const SWITCH_JOINS = sql`
-  left join ${favorites} on ${favorites.userId} = ${profiles.id} and ${favorites.schoolId} = ${announcements.schoolId}
-  left join ${events} on ${events.id} = ${announcements.eventId}
-  left join ${eventPrefs} on ${eventPrefs.userId} = ${profiles.id} and ${eventPrefs.eventId} = ${announcements.eventId}`;
+/** Adds what `isWanted` reads to a query that already has `announcements` and `profiles`. */
+export function joinSwitches<Query extends PgSelect>(query: Query): Query {
+  query
+    .leftJoin(favorites, and(eq(favorites.userId, profiles.id), eq(favorites.schoolId, announcements.schoolId)))
+    .leftJoin(events, eq(events.id, announcements.eventId))
+    .leftJoin(eventPrefs, and(eq(eventPrefs.userId, profiles.id), eq(eventPrefs.eventId, announcements.eventId)));
+  return query;
+}
 
 const wasFollowing = sql`${favorites.createdAt} <= ${announcements.occurredAt}`;
 const isNotBooked = sql`${eventPrefs.booked} is not true`;
@@ -32,7 +36,7 @@ const hasAddedEventOn = sql`cardinality(${announcements.addedEventIds}) > (
  * Whether a user is to hear an announcement. It is asked at the fan-out, and again whenever a
  * notification is about to leave. `silenceOf` in the contract tells the user the same thing.
  */
-export function isWanted(now: Date): SQL {
+export function isWanted(now: Date | Placeholder): SQL {
   const hears = (topic: AlertTopic): SQL => sql`
     ${wasFollowing} and not ${isOver(now)}
     and ${profiles[topic]} and ${eventPrefs.notify} is not false and ${eventPrefs[topic]} is not false`;
