@@ -7,10 +7,17 @@ import { MIGRATIONS_FOLDER } from './package-files';
 import { createSubscriber } from './postgres-subscriber';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+// A database that fails over leaves its connections open and silent.
+const PROBE_AFTER_MS = 10_000;
 
 /** Connects to PostgreSQL and brings its schema up to date. */
 export async function openPostgres(url: string, log: Log): Promise<Database> {
-  const connection = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
+  const connection = {
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: PROBE_AFTER_MS,
+  };
   await updateSchema(connection);
 
   const pool = new pg.Pool(connection);

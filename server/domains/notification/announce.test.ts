@@ -89,6 +89,14 @@ describe('a booking reminder', () => {
     expect(await heardAt('12T09:00', user)).toEqual(['booking_today', 'booking_today']);
   });
 
+  test('stands, and is not repeated, when only the time of day moves', async () => {
+    const { user, change } = await followedEvent(server, { bookingOpensAt: '2027-05-10' }, { notifyChanges: false });
+    await leapTo('10T09:00');
+    await change({ bookingOpensAt: may('10T19:00') });
+    await leapTo('10T09:01');
+    expect((await user.get('/notifications/feed?cursor=0')).body.notifications).toHaveLength(1);
+  });
+
   test('is caught up after an outage over 09:00, while it is of use', async () => {
     const opened = await followedEvent(server, { bookingOpensAt: may('10T10:00') });
     const about = await followedEvent(server, { bookingOpensAt: may('10T10:35') });

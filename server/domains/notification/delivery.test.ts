@@ -1,5 +1,6 @@
 import { apiClient } from '@kayoeru/dev/testing/api-client';
 import { bellOf, followedEvent } from '@kayoeru/dev/testing/followers';
+import { addEvent } from '@kayoeru/dev/testing/rows';
 import { startTestServer } from '@kayoeru/dev/testing/server';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { startSession } from '../auth/session';
@@ -57,6 +58,17 @@ describe('the feed', () => {
     const { user, event } = await seatOpens();
     await user.put(`/event-prefs/${event.id}`, { notify: false });
     expect(await feedOf(user)).toEqual({ notifications: [], cursor: (await idsOf(user)).ids[0] });
+  });
+
+  test('passes over an event that is now past, and a call-off that was undone', async () => {
+    const { user, school, change } = await followedEvent(server);
+    await addEvent(server.db, { schoolId: school.id, startsAt: '2027-05-10T08:01:00+09:00' });
+    await change({ capacityStatus: 'cancelled_event' });
+    await pass(0);
+    expect((await feedOf(user)).notifications).toHaveLength(2);
+    await change({ capacityStatus: 'available' });
+    await pass(60);
+    expect([(await feedOf(user)).notifications, mailsTo(user)]).toEqual([[], []]);
   });
 
   test.each(['cursor=abc', 'cursor=-1', 'wait=11'])('refuses %s', async (query) => {

@@ -1,4 +1,6 @@
 import type { Change } from '@kayoeru/contract/change-words';
+import { endOf } from '@kayoeru/contract/event';
+import { max } from 'date-fns/max';
 import { and, asc, eq, inArray, ne, not } from 'drizzle-orm';
 import { type Db, onlyRow } from '../../core/database';
 import { events } from '../event/model';
@@ -10,11 +12,17 @@ import type { Facts } from './words';
 
 const ABOUT_EVENT = {
   school: { name: schools.name, shortName: schools.shortName },
-  event: { id: events.id, title: events.title, startsAt: events.startsAt, bookingOpensAt: events.bookingOpensAt },
+  event: {
+    id: events.id,
+    title: events.title,
+    startsAt: events.startsAt,
+    endsAt: events.endsAt,
+    bookingOpensAt: events.bookingOpensAt,
+  },
 };
 
 /** The columns that a fan-out fills in. */
-type Findings = Partial<Pick<Announcement, 'facts' | 'eventId' | 'addedEventIds'>>;
+type Findings = Partial<Pick<Announcement, 'facts' | 'eventId' | 'addedEventIds' | 'expiresAt'>>;
 
 /** Looks up what an announcement is to say. Null if it has nothing left to tell. */
 export async function findFacts(db: Db, announcement: Announcement, now: Date): Promise<Findings | null> {
@@ -57,6 +65,7 @@ async function findAdded(db: Db, ids: string[], now: Date): Promise<Findings | n
     facts: { kind: 'event_added', ...first, count: coming.length },
     addedEventIds: coming.map(({ event }) => event.id),
     eventId: coming.length === 1 ? first.event.id : null,
+    expiresAt: max(coming.map(({ event }) => endOf(event))),
   };
 }
 

@@ -5,7 +5,7 @@ import type { Context } from '../../core/context';
 import type { Jobs, Queue } from '../../core/jobs';
 import { ANNOUNCED_CHANNEL, announce, dueAnnouncements } from './announce';
 import { fanOut } from './fan-out';
-import { type MailJob, queueDueMails, sendAlertMail } from './mail';
+import { type MailJob, sendAlertMail, takeDueMails } from './mail';
 import { type Announcement, announcements, notifications } from './model';
 import { pruneNotifications, readAddressed } from './repository';
 import { isWanted } from './wanted';
@@ -33,7 +33,10 @@ export async function startNotifying(context: Context, jobs: Jobs): Promise<void
   jobs.sweep('what-is-due', SWEEP_MS, async () => {
     await announce(db, await dueAnnouncements(db, clock.now()));
     queuePending();
-    await queueDueMails(db, mails, clock.now());
+    await db.transaction(async (tx) => {
+      const due = (await takeDueMails(tx, clock.now())).map((data) => ({ data, priority: priorityOf(data) }));
+      await mails.add(due, tx);
+    });
   });
   jobs.sweep('prune-notifications', HOUR_MS, () => pruneNotifications(db, clock.now()));
 }

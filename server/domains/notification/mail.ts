@@ -1,13 +1,13 @@
+import type { NotificationKind } from '@kayoeru/contract/notification';
 import { MINUTE_MS } from '@kayoeru/contract/time';
 import { and, eq, inArray, isNull, lte, not, or } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import type { Db } from '../../core/database';
-import type { Queue } from '../../core/jobs';
 import { type Mail, isRefusedRecipient } from '../../core/mailer';
 import { sessions } from '../auth/model';
 import { events } from '../event/model';
 import { profiles } from '../profile/model';
-import { alertMails, notifications } from './model';
+import { alertMails, announcements, notifications } from './model';
 import { type Addressed, isScheduledOn, readAddressed } from './repository';
 import { unsubscribeUrl } from './unsubscribe';
 import { isWanted } from './wanted';
@@ -15,7 +15,7 @@ import { type Facts, isCalledOff } from './words';
 
 const WAIT_FOR_DEVICE_MS = 30_000;
 const QUIET_AFTER_MAIL_MS = 10 * MINUTE_MS;
-const MOST_QUEUED_AT_ONCE = 5000;
+const MOST_TAKEN_AT_ONCE = 5000;
 
 const WORDS = {
   ja: {
@@ -34,6 +34,7 @@ const WORDS = {
 
 export interface MailJob {
   notificationId: number;
+  kind: NotificationKind;
 }
 
 /** When a notification goes by e-mail if no device has shown it. Null unless it is urgent. */
@@ -45,23 +46,21 @@ export function mailDueAt(facts: Facts | null, now: Date): Date | null {
   return isUrgent ? new Date(now.getTime() + WAIT_FOR_DEVICE_MS) : null;
 }
 
-export function queueDueMails(db: Db, queue: Queue<MailJob>, now: Date): Promise<void> {
-  return db.transaction(async (tx) => {
-    const due = tx
-      .select({ id: notifications.id })
-      .from(notifications)
-      .where(lte(notifications.mailDueAt, now))
-      .orderBy(notifications.mailDueAt)
-      .limit(MOST_QUEUED_AT_ONCE)
-      .for('update', { skipLocked: true });
-    const taken = await tx
-      .update(notifications)
-      .set({ mailDueAt: null })
-      .where(inArray(notifications.id, due))
-      .returning({ notificationId: notifications.id });
-    const jobs = taken.map((data) => ({ data }));
-    await queue.add(jobs, tx);
-  });
+/** Takes the notifications whose e-mail is due. The same transaction must queue them. */
+export function takeDueMails(tx: Db, now: Date): Promise<MailJob[]> {
+  const due = tx
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(lte(notifications.mailDueAt, now))
+    .orderBy(notifications.mailDueAt)
+    .limit(MOST_TAKEN_AT_ONCE)
+    .for('update', { skipLocked: true });
+  return tx
+    .update(notifications)
+    .set({ mailDueAt: null })
+    .from(announcements)
+    .where(and(inArray(notifications.id, due), eq(announcements.id, notifications.announcementId)))
+    .returning({ notificationId: notifications.id, kind: announcements.kind });
 }
 
 export async function sendAlertMail(context: Context, { notificationId }: MailJob): Promise<void> {
