@@ -45,7 +45,13 @@ test('the package holds the command, the web app and the migrations, and nothing
 test('the command is built from nothing in dev/, and takes in no library that is not a dependency', () => {
   const sources = readFileSync(SERVER_SOURCES_FILE, 'utf8').split('\n');
   expect(sources).toContain('server/cli/serve.ts');
-  expect(sources.filter((source) => !/^(server|contract|push-relay)\//.test(source))).toEqual([]);
+  const allowed = [
+    'server',
+    'contract',
+    'push-relay',
+    ...Object.keys(manifest.dependencies).map((name) => `node_modules/${name}`),
+  ];
+  expect(sources.filter((source) => !allowed.some((folder) => source.startsWith(`${folder}/`)))).toEqual([]);
 });
 
 test('the exported app is built from nothing in dev/', () => {

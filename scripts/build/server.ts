@@ -6,6 +6,8 @@ import { SERVER_SOURCES_FILE } from '../freshness.mjs';
 
 const FOLDER = 'dist/server';
 const ENTRY = 'kayoeru.js';
+// Each is hundreds of small modules, which Node would open one by one at every start.
+const INLINED = ['date-fns', 'drizzle-orm', 'es-toolkit'];
 
 /**
  * Bundles the workspaces into the `kayoeru` command, so that a package of the root needs none of them.
@@ -22,7 +24,7 @@ export async function buildServer({ tidy = false } = {}): Promise<void> {
     format: 'esm',
     target: 'node20',
     charset: 'utf8',
-    external: Object.keys(manifest.dependencies),
+    external: Object.keys(manifest.dependencies).filter((name) => !INLINED.includes(name)),
     metafile: true,
     write: false,
   });
