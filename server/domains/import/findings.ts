@@ -1,3 +1,5 @@
+import { DrizzleQueryError } from 'drizzle-orm/errors';
+
 /** Where in the operator's files something stands. Rows are numbered as a spreadsheet shows them. */
 export interface Place {
   file: string;
@@ -21,6 +23,8 @@ export class Findings {
     try {
       return await work();
     } catch (error) {
+      // The database's own failure is no fault of the file, and ends the transaction.
+      if (error instanceof DrizzleQueryError) throw error;
       this.add({ file }, messageOf(error));
       return undefined;
     }

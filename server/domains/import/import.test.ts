@@ -93,6 +93,21 @@ describe('importing again', () => {
     expect(await rows(EVENTS)).toHaveLength(3);
   });
 
+  test("replaces a booking date with the school's own words, and those with a date", async () => {
+    const booking = `select booking_opens_at::text, booking_opens_text from events where title = '学校説明会'`;
+    await rig.load({ 'events.csv': 'school,title,予約開始\nA,学校説明会,約1か月前' });
+    expect(await rows(booking)).toEqual(['|約1か月前']);
+    await rig.load({ 'events.csv': 'school,title,予約開始\nA,学校説明会,2027/5/13 午前9時' });
+    expect(await rows(booking)).toEqual(['2027-05-13 09:00:00+09|']);
+  });
+
+  test('tells families of a change once, and of an unchanged file never', async () => {
+    await rig.query(`insert into favorites (user_id, school_id) select id, 'A' from profiles`);
+    const reopened = { 'events.csv': CLEAN_FILES['events.csv'].replace('full', 'available') };
+    for (const files of [CLEAN_FILES, reopened, reopened]) await rig.load(files);
+    expect(await rows('select kind from announcements')).toEqual(['seat_opened']);
+  });
+
   test('adds an event of the same title on another day, or with another id', async () => {
     await rig.load({ 'events.csv': 'id,school,title,starts_at\ne1,A,学校説明会,2027-10-09 10:00' });
     await rig.load({ 'events.csv': 'id,school,title,starts_at\ne2,A,学校説明会,2027-10-09 14:00' });

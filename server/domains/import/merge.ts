@@ -18,7 +18,11 @@ export interface MergeRules<Values = Row> extends Identity<Values> {
   figure?: keyof Values & string;
   /** A column that others write too. The file's value counts only when it differs from the last import's. */
   shared?: keyof Values & string;
+  /** What is wrong with a row as it would become. */
+  faultOf?(row: Partial<Values>, stored: Values | undefined): Fault<Values> | undefined;
 }
+
+export type Fault<Values> = [column: keyof Values & string, message: string];
 
 type Columns = [name: string, column: PgColumn][];
 
@@ -32,42 +36,36 @@ export async function merge<Target extends PgTable>(
 export async function merge(plan: Plan, table: PgTable, entries: readonly Entry[], rules: MergeRules): Promise<Row[]> {
   const columns: Columns = Object.entries(getTableColumns(table));
   const hasId = columns.some(([name]) => name === 'id');
-  const stored = await plan.db.select().from(table).where(rules.among);
   const { kept, isObsolete = rules.isObsolete } = siftFigures(entries, rules);
-  const pairs = pairUp(
-    stored,
-    kept.map((entry) => narrow(entry, columns)),
-    rules,
-    plan,
-  );
+  const narrowed = kept.map((entry) => narrow(entry, columns));
+  const pairs = pairUp(await plan.db.select().from(table).where(rules.among), narrowed, rules, plan);
   for (const pair of pairs) if (hasId && !pair.stored) pair.given.id ??= randomUUID();
   if (rules.shared) await yieldToOthers(pairs, getTableName(table), rules.shared, plan);
 
-  const changes: Changes = {
-    table,
-    address: hasId ? ['id'] : rules.key,
-    added: [],
-    changed: [],
-    removed: [],
-    unchanged: 0,
-  };
+  const address = hasId ? ['id'] : rules.key;
+  const changes: Changes = { table, address, added: [], changed: [], removed: [], unchanged: 0 };
+  const rows: Row[] = [];
+  for (const pair of pairs) {
+    const { stored, given } = pair;
+    const origin = pair.entries[0]?.origin;
+    if (!origin) {
+      if (stored) (isObsolete?.(stored) ? changes.removed : rows).push(stored);
+      continue;
+    }
+    const values = stored
+      ? differences(pair, stored, columns, plan)
+      : newRow(pair, columns, rules.defaults?.(given), plan);
+    if (!stored) changes.added.push(values);
+    else if (Object.keys(values).length > 0) changes.changed.push({ stored, values });
+    else changes.unchanged++;
+
+    const row = stored ? { ...stored, ...values } : values;
+    const [column, fault] = rules.faultOf?.(row, stored) ?? [];
+    if (column && fault) plan.problems.add(placeOf(origin, column), fault);
+    rows.push(row);
+  }
   plan.changes.push(changes);
-  return pairs.flatMap<Row>((pair) => {
-    if (!pair.stored) {
-      const row = newRow(pair, columns, rules.defaults?.(pair.given), plan);
-      changes.added.push(row);
-      return row;
-    }
-    if (pair.entries.length === 0) {
-      if (!isObsolete?.(pair.stored)) return pair.stored;
-      changes.removed.push(pair.stored);
-      return [];
-    }
-    const values = differences(pair, pair.stored, columns, plan);
-    if (Object.keys(values).length === 0) changes.unchanged++;
-    else changes.changed.push({ stored: pair.stored, values });
-    return { ...pair.stored, ...values };
-  });
+  return rows;
 }
 
 function siftFigures(
@@ -119,10 +117,10 @@ function differences({ given, entries }: Pair, stored: Row, columns: Columns, pl
     const value = given[name] ?? blankOf(column);
     if (isEqual(value, stored[name])) continue;
 
-    if (given[name] === undefined)
-      plan.notes.add(placeOf(origin, name), 'An empty cell keeps the stored value. To clear it, write -.');
+    const place = placeOf(origin, name);
+    if (given[name] === undefined) plan.notes.add(place, 'An empty cell keeps the stored value. To clear it, write -.');
     else if (value !== undefined) values[name] = value;
-    else if (!column.hasDefault) plan.problems.add(placeOf(origin, name), 'It needs a value.');
+    else if (!column.hasDefault) plan.problems.add(place, 'It needs a value.');
   }
   return values;
 }

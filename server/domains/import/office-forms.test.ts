@@ -49,6 +49,7 @@ describe('text files', () => {
     'extra columns': eachRow((cells, row) => [row || 'No.', ...cells, row ? '済' : '確認', '']),
     'a title, empty rows and a remark': `首都圏 学校一覧\n作成日,2027/1/5\n\n${lines.join('\n,,,\n')}\n\n※ 学校の発表による`,
     'a header repeated for each page': lines.toSpliced(3, 0, lines[0]).join('\n'),
+    'a row of units': lines.toSpliced(1, 0, ',,,,,,度,度,-,-,-,(%)').join('\n'),
     'a row given twice': `${text}${lines[1]}`,
   })) {
     same(form, 'schools', { 'schools.csv': content });
@@ -87,17 +88,17 @@ E,髙嶺大学附属女子中学校,,千葉県,国立,女子校,35.6,140.1,,,,`,
     'exams.csv': CLEAN_FILES['exams.csv'].replaceAll('2027-02-01', '46419').replace('2027-02-03', '20270203'),
   });
   same('placements', 'placements', {
-    '大学合格実績.csv': `学校名,年度,区分,大学名,合格者数,卒業生数
-暁成,2025年度,,東大,150名,400
+    '大学合格実績.csv': `学校名,年度,区分,大学名,合格者数,卒業生数,医学部
+暁成,2025年度,,東大,150名,400,12
 暁成,令和8年,,東京,0,396
 暁成,R7,ＧＭＡＲＣＨ,,"1,062",400
-暁成,2026,GMARCH,,９８,
+暁成,2026,gmarch,,９８,
 合計,,,,"1,310",`,
   });
   same('events with the date and the time apart', 'events', {
     '説明会.csv': `学校名,イベント名,開催日,開催時間,会場,予約開始,予約締切,予約URL,空き状況
 暁成,学校説明会,2027年6月12日（土）,10:00～12:00,講堂,5月12日 9:00,6/10,https://gyosei.example/book,満席
-暁成,暁祭,9月18日(土)～19日(日),終日,-,-,-,-,-
+暁成,暁祭,9月18日(土)・19日(日),終日,-,-,-,-,-
 桜応中等部,入試体験会,2028/1/8,午後2時30分,,12月1日,,,受付中`,
   });
   same('events with a column for every part', 'events', {

@@ -75,7 +75,9 @@ export function placeOf(origin: Origin, name: string): Origin & { column: string
 
 /** Joins a new row and a stored one that no entry names, where each is the only one of its likeness. */
 function recogniseCorrections(pairs: Set<Pair>, likeness: Likeness, plan: Plan): void {
+  // Stored rows come first in the set.
   const single = [...pairs].filter(({ stored, entries }) => !stored || entries.length === 0);
+  if (!single[0]?.stored || single.at(-1)?.stored) return;
   const alike = groupBy(single, ({ stored, given }) => JSON.stringify(likeness.of(stored ?? given)));
   for (const [old, fresh, third] of Object.values(alike)) {
     if (!old?.stored || !fresh?.entries[0] || third || likeness.admits?.(fresh.given, old.stored) === false) continue;

@@ -53,16 +53,16 @@ test.each([
     'row 3, column score: It repeats row 2 with another value.',
   ],
   ['scores.csv', 'school,year,scale,score\nA,2026,sapix,#REF!', `"#REF!" is a spreadsheet's error`],
-  ['scores.csv', 'A,2026,sapix,60', 'No row near its top names any of the columns school,'],
+  ['scores.csv', 'A,2026,sapix,60', 'It has no header with school, year, scale. It begins "A, 2026'],
   ['scores.csv', 'school,year\n"A,2026', 'Quote Not Closed'],
   ['scores.csv', '', 'It is empty.'],
   ['placements.csv', 'school,year,category,count\nA,2026,GMARCH,1,062', 'row 2: It has more cells than the header.'],
-  ['placements.csv', 'school,year,count\nA,2026,12', 'row 2, column count: It has no category or university.'],
+  ['placements.csv', 'school,year,count\nA,2026,12', 'It has no column category or university.'],
   ['exams.csv', 'school,date,label,subjects\nA,2027/2/30,第2回,four', 'column date: "2027/2/30" is no real day'],
   ['exams.csv', 'school,date,label,subjects\nA,2027年2月1日(火),第2回,four', 'has the wrong weekday'],
   ['exams.csv', 'school,date,label,subjects\nA,01/02/2027,第2回,four', '"01/02/2027" is not a date'],
   ['exams.csv', 'school,date,label\nA,2027-02-05,第2回', 'row 2: It is new, so it needs subjects.'],
-  ['exams.csv', 'school,label,偏差値\nA,第1回,60', 'column 偏差値: It has no scale.'],
+  ['exams.csv', 'school,label,偏差値\nA,第1回,60', 'It has no column scale.'],
   [
     'access.csv',
     'school,station,mode,minutes\nA,小川町,walk,5',
@@ -74,7 +74,7 @@ test.each([
   [
     'events.csv',
     'school,title,starts_at,ends_at\nA,見学会,2027-06-12 10:00,2027-06-11',
-    'column ends_at: It is before starts_at.',
+    'column ends_at: It would end at 2027-06-11, before it starts.',
   ],
   [
     'events.csv',
@@ -82,6 +82,20 @@ test.each([
     'column 開催時間: "①9:30 ②13:00" is not a time',
   ],
   ['teachers.csv', 'email,alias,subjects,capacity\nsato,さとう,算数,3', '"sato" is not an e-mail address.'],
+  ['events.csv', 'school,title,starts_at\nA,学校説明会,2027-06-12 14:00', 'It would end at 2027-06-12T12:00:00+09:00'],
+  ['events.csv', 'school,title,starts_at\nA,見学会,6月12日(土)・19日(土)', 'is not one date or one range of dates'],
+  ['events.csv', 'school,title,予約開始時刻\nA,学校説明会,10:00', 'column 予約開始時刻: It needs its date.'],
+  ['events.csv', 'school,title,starts_at\nA,\x1b[32m見学会,2027-06-12', 'It is not plain text'],
+  [
+    'exams.csv',
+    'school,date,label,subjects\nE,2/1(月),一,2\nE,2/2(水),二,2\nE,2/3,三,2',
+    'row 3, column date: Its weekday fits entry in 2028, not 2027.',
+  ],
+  [
+    'placements.csv',
+    'school,year,university,count\nA,2026,,12',
+    'row 2, column category or university: It needs a value.',
+  ],
   ['list.csv', 'school\nA', 'Its name does not say which table it holds.'],
   ['scores.xls', 'x', 'Save a table as CSV, TSV or xlsx.'],
   ['scores.xlsx', 'school,year', 'It is not an xlsx workbook'],
@@ -116,6 +130,13 @@ test('a row that fits several stored ones is not guessed at', async () => {
   expect(
     (await rig.attempt({ 'exams.csv': 'school,date,label,slot,sapix\nD,2027-02-05,特別枠,,50' })).problems,
   ).toEqual(['exams.csv, row 2: It fits 2 rows. Add sex to say which.']);
+});
+
+test("an id does not take over another school's event", async () => {
+  await rig.load({ 'events.csv': 'id,school,title,starts_at\n1,D,見学会,2027-07-03' });
+  expect((await rig.attempt({ 'events.csv': 'id,school,title,starts_at\n1,E,文化祭,2027-10-02' })).problems).toEqual([
+    "events.csv, row 2, column id: It is already the id of another school's event.",
+  ]);
 });
 
 test('an ambiguous name is refused even when unknown schools are skipped', async () => {

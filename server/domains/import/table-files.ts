@@ -1,11 +1,12 @@
 import { type DataFile, readDataFile } from './files';
-import type { Findings } from './findings';
+import { type Findings, quote } from './findings';
 import { LIMITS, refuseBeyond } from './limits';
 import type { TableSheet } from './sheet/entries';
 import { findHeader } from './sheet/header';
 import { columnCalled, layOut } from './sheet/layout';
 import type { Sheet } from './sheet/sheet';
 import { readTextFile } from './sheet/text-file';
+import type { Table } from './table';
 import { TABLES, TABLE_NAMES, type TableName, tableCalled, tableMentionedIn } from './tables';
 
 export interface TableChoices {
@@ -59,17 +60,20 @@ async function openFile(file: DataFile, { as, set = {} }: TableChoices, { notes 
     return [];
   }
   if (!placed.some(({ header }) => header)) {
-    const columns = Object.values(placed.find(({ table }) => table)?.table?.columns ?? {});
-    if (columns.length === 0) throw new Error('It is empty.');
-    throw new Error(
-      `No row near its top names any of the columns ${columns.map(({ headings }) => headings[0]).join(', ')}.`,
-    );
+    const { table, sheet } = placed.find((each) => each.table) ?? {};
+    throw new Error(table && sheet ? describeMissingHeader(table, sheet) : 'It is empty.');
   }
   return placed.flatMap(({ table, header, ...rest }) => {
     if (table && header) return { ...rest, table, header, layout: layOut(table, header, rest.sheet.name, set) };
     notes.add({ file: rest.file }, 'Skipped, since neither its name nor its header is that of a table.');
     return [];
   });
+}
+
+function describeMissingHeader({ needs, columns }: Table, { rows }: Sheet): string {
+  const wanted = needs.map(([name = '']) => columns[name]?.headings[0]).join(', ');
+  const start = quote(rows.find((row) => row.some(Boolean))?.join(', ') ?? '');
+  return `It has no header with ${wanted}. It begins ${start}: if that is garbled, save the file again as CSV or xlsx.`;
 }
 
 /** Those that have anything in them. */

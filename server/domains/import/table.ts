@@ -12,6 +12,8 @@ export function column<Value>(kind: Kind<Value>, headings: string): Column<Value
   return { kind, headings: headings.split(' ') };
 }
 
+export type ValuesOf<Columns> = { [Name in keyof Columns]: Columns[Name] extends Column<infer Value> ? Value : never };
+
 /** The row of a file that values came from. */
 export interface Origin {
   file: string;
@@ -36,6 +38,8 @@ interface Across<Values> {
   by: { [Name in keyof Values]?: (text: string) => Values[Name] | undefined };
   /** The columns that the cells below can fill: the first, unless the heading names another. */
   figures: [keyof Values & string, ...(keyof Values & string)[]];
+  /** What the first figure needs besides, as in the table's `needs`. */
+  needs: (keyof Values & string)[][];
   /** A row means something without any figure. */
   isOptional?: true;
 }

@@ -8,6 +8,8 @@ export interface BodyRow {
   cells: string[];
 }
 
+export const DASH = /^[-‐‑–—―ーｰ−－─]+$/;
+const UNIT = /^[(（]?[%％人名分年度][)）]?$/;
 const DITTO = /^(?:〃|同上)$/;
 const REMARK = /^(?:[※＊*#■●◆▼【]|[(（]?注|出典|出所|備考|以上$|notes?\b|source\b|```)/i;
 const TOTAL = /^(?:[合小総]?\s*計|総合計|平均|(?:sub|grand )?totals?|average)$/i;
@@ -24,7 +26,8 @@ export function readBody({ rows }: Sheet, header: Header): { data: BodyRow[]; re
     if (filled.length === 0 || headerRows.some((each) => each[0] === cells[0] && isEqual(each, cells))) return;
 
     const [first = ''] = filled;
-    if (TOTAL.test(first) || (filled.length === 1 && REMARK.test(first))) {
+    const hasOnlyUnits = filled.every((text) => UNIT.test(text) || DASH.test(text));
+    if (hasOnlyUnits || isTotal(first) || (filled.length === 1 && REMARK.test(first))) {
       remarks.push(row);
     } else {
       const above = data.at(-1)?.cells;

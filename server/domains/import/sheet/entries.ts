@@ -1,10 +1,10 @@
-import { attempt } from 'es-toolkit';
+import { attempt, isNil } from 'es-toolkit';
 import { quote } from '../findings';
 import { LIMITS, refuseBeyond } from '../limits';
 import { type Plan, isSkipped, reportFailure } from '../plan';
 import type { Entry, Origin, Table } from '../table';
 import type { Kind, Surroundings } from '../values/kind';
-import { type BodyRow, readBody } from './body';
+import { type BodyRow, DASH, readBody } from './body';
 import type { Header } from './header';
 import type { Layout } from './layout';
 import type { Sheet } from './sheet';
@@ -27,7 +27,7 @@ export function readEntries(source: TableSheet, plan: Plan): Entry[] {
 
   if (layout.ignored.length > 0) plan.notes.add({ file }, `Ignored columns: ${layout.ignored.join(', ')}.`);
   if (data.length === 0) plan.notes.add({ file }, 'It has no rows below its header.');
-  for (const row of remarks) plan.notes.add({ file, row }, 'Skipped as a remark or a total.');
+  for (const row of remarks) plan.notes.add({ file, row }, 'Skipped as a remark, units or a total.');
   return data.flatMap((row) => readRow(source, row, plan));
 }
 
@@ -53,8 +53,9 @@ function readRow(source: TableSheet, { row, cells }: BodyRow, plan: Plan): Entry
 
   const origin: Origin = { file, row, headingOf, isFaulty: false };
   const shared: Entry = { ...layout.named, origin };
-  for (const name of [...layout.columns.keys(), ...layout.set.keys()])
+  for (const name of [...layout.columns.keys(), ...layout.set.keys()]) {
     shared[name] = read(name, textOf(name), headingOf(name));
+  }
   const figures = layout.figures.map(({ index, text, heading: { column, values } }) => ({
     ...shared,
     ...values,
@@ -72,7 +73,6 @@ function readRow(source: TableSheet, { row, cells }: BodyRow, plan: Plan): Entry
   return skip ? [] : (figures.length > 0 ? figures : [shared]).filter((entry) => meetsNeeds(entry, table, plan));
 }
 
-const DASH = /^[-‐‑–—―ーｰ−－─]+$/;
 const NO_VALUE = /^(?:なし|無し?|未定|不明|非公[表開]|未公表|n\/?a|null|none)$/i;
 const FORMULA_ERROR = /^#(?:N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|#+)$/;
 
@@ -87,9 +87,10 @@ function readCell(text: string, kind: Kind<unknown> | undefined, surroundings: S
   return value;
 }
 
-function meetsNeeds(entry: Entry, table: Table, plan: Plan): boolean {
+function meetsNeeds(entry: Entry, { needs, across }: Table, plan: Plan): boolean {
   const { file, row, isFaulty } = entry.origin;
-  const unmet = table.needs.filter((names) => names.every((name) => (entry[name] ?? null) === null));
+  const ofFigure = across && !isNil(entry[across.figures[0]]) ? across.needs : [];
+  const unmet = [...needs, ...ofFigure].filter((names) => names.every((name) => isNil(entry[name])));
   for (const names of isFaulty ? [] : unmet) {
     const column = names.map((name) => entry.origin.headingOf(name)).join(' or ');
     plan.problems.add({ file, row, column }, 'It needs a value. To repeat the one above, write 〃.');

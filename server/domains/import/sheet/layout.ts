@@ -1,10 +1,10 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { findKey, groupBy, minBy } from 'es-toolkit';
 import { spellingKey } from '../../../core/search-key';
 import type { Column, Table } from '../table';
 import type { Header, HeaderCell } from './header';
 import { type FigureHeading, readFigureHeading } from './headings';
 
-export type FigureCell = HeaderCell & { heading: FigureHeading };
+type FigureCell = HeaderCell & { heading: FigureHeading };
 
 /** Where each of a table's columns comes from in one sheet. */
 export interface Layout {
@@ -19,38 +19,34 @@ export interface Layout {
   faults: string[];
 }
 
-export function layOut(table: Table, header: Header, sheetName: string, set: Record<string, string>): Layout {
+export function layOut(table: Table, header: Header, sheetName: string, settings: Record<string, string>): Layout {
   const rivals = Object.entries(table.columns).map(([name, column]) => ({ name, cells: bestCells(column, header) }));
   const columns = new Map(rivals.flatMap(({ name, cells: [cell] }) => (cell ? [[name, cell] as const] : [])));
-  const figures = header.cells.filter((cell): cell is FigureCell => 'values' in (cell.heading ?? {}));
-
-  // Beside columns of figures, one that says nothing more in its heading is simply another.
-  const column = table.across?.figures[0] ?? '';
-  const plainFigure = figures.length > 0 && columns.get(column);
-  if (plainFigure) {
-    columns.delete(column);
-    figures.push({ ...plainFigure, heading: { column, values: {}, parts: 1 } });
+  const named = readFigureHeading(table, [sheetName])?.values ?? {};
+  const set = new Map<string, string>();
+  for (const [heading, text] of Object.entries(settings)) {
+    const name = columnCalled(table, heading);
+    if (name && !columns.has(name) && !(name in named)) set.set(name, text);
   }
 
-  const named = readFigureHeading(table, [sheetName])?.values ?? {};
-  const isInEveryFigure = (name: string): boolean =>
-    figures.length > 0 && figures.every(({ heading }) => name in heading.values || name === heading.column);
-  const lacking = Object.entries(set).flatMap(([heading, text]) => {
-    const name = columnCalled(table, heading);
-    return name && !columns.has(name) && !(name in named) && !isInEveryFigure(name) ? [[name, text] as const] : [];
-  });
+  // Figures run down the rows or across the columns, not both: beside 大学名 and 合格者数, 医学部 is a part of the count.
+  const runsDown = runsDownTheRows(table, { columns, named, set });
+  const figures = header.cells.filter((cell): cell is FigureCell => !runsDown && 'values' in (cell.heading ?? {}));
+  if (table.across && figures.length > 0) {
+    columns.delete(table.across.figures[0]);
+    for (const name of set.keys()) if (figures.every(({ heading }) => name in heading.values)) set.delete(name);
+  }
 
-  const used = new Set([...columns.values(), ...figures].map(({ index }) => index));
-  const ignored = header.cells.filter(({ index, text }) => text && !used.has(index)).map(({ text }) => text);
+  const used = new Set([...columns.values(), ...figures]);
+  const ignored = header.cells.filter((cell) => cell.text && !used.has(cell)).map(({ text }) => text);
   const alike = Object.values(groupBy(figures, ({ heading }) => JSON.stringify([heading.column, heading.values])));
-  const layout = { columns, figures, named, set: new Map(lacking), ignored };
   const repeats = [...rivals.map(({ cells }) => cells), ...alike].filter((cells) => cells.length > 1);
+  const layout = { columns, figures, named, set, ignored };
   return { ...layout, faults: [...repeats.map(describeRepeat), ...findLacks(table, layout)] };
 }
 
 export function columnCalled(table: Table, heading: string): string | undefined {
-  const word = spellingKey(heading);
-  return Object.keys(table.columns).find((name) => table.columns[name]?.headings.map(spellingKey).includes(word));
+  return findKey(table.columns, ({ headings }) => headings.map(spellingKey).includes(spellingKey(heading)));
 }
 
 /** The header's cells that name a column best. More than one is a tie. */
@@ -60,8 +56,22 @@ function bestCells(column: Column, header: Header): HeaderCell[] {
     if (!cell.heading || !('word' in cell.heading) || !words.includes(cell.heading.word)) return [];
     return { cell, rank: words.indexOf(cell.heading.word) + (cell.heading.isLoose ? words.length : 0) };
   });
-  const [best] = sortBy(ranked, ['rank']);
+  const best = minBy(ranked, ({ rank }) => rank);
   return ranked.filter(({ rank }) => rank === best?.rank).map(({ cell }) => cell);
+}
+
+type RowSources = Pick<Layout, 'columns' | 'named' | 'set'>;
+
+function givenInEveryRow({ columns, named, set }: RowSources): string[] {
+  return [...columns.keys(), ...set.keys(), ...Object.keys(named)];
+}
+
+function unmet(needs: string[][], given: string[]): string[][] {
+  return needs.filter((names) => !names.some((name) => given.includes(name)));
+}
+
+function runsDownTheRows({ needs, across }: Table, sources: RowSources): boolean {
+  return !across || unmet([...needs, ...across.needs, [across.figures[0]]], givenInEveryRow(sources)).length === 0;
 }
 
 function describeRepeat(cells: readonly HeaderCell[]): string {
@@ -69,16 +79,16 @@ function describeRepeat(cells: readonly HeaderCell[]): string {
   return `Columns ${listed} have the same meaning. Rename or remove all but one.`;
 }
 
-function findLacks(table: Table, { columns, figures, named, set, ignored }: Omit<Layout, 'faults'>): string[] {
-  const shared = [...columns.keys(), ...set.keys(), ...Object.keys(named)];
-  const inHeadings = figures.flatMap(({ heading }) => [heading.column, ...Object.keys(heading.values)]);
-  const given = new Set([...shared, ...inHeadings]);
-  const unknown = ignored.length > 0 ? ` These headings are not known: ${ignored.join(', ')}.` : '';
+function findLacks({ columns, needs, across }: Table, layout: Omit<Layout, 'faults'>): string[] {
+  const inHeadings = layout.figures.flatMap(({ heading }) => [heading.column, ...Object.keys(heading.values)]);
+  const given = [...givenInEveryRow(layout), ...inHeadings];
+  const wanted = [...needs];
+  if (across && given.includes(across.figures[0])) wanted.push(...across.needs);
+  if (across && !across.isOptional) wanted.push(across.figures);
 
-  return [...table.needs, ...(table.across && !table.across.isOptional ? [table.across.figures] : [])]
-    .filter((names) => !names.some((name) => given.has(name)))
-    .map((names) => {
-      const headings = names.map((name) => table.columns[name]?.headings[0]);
-      return `It has no column ${headings.join(' or ')}. Add one, or use --set ${headings[0]}=VALUE.${unknown}`;
-    });
+  const unknown = layout.ignored.length > 0 ? ` These headings are not known: ${layout.ignored.join(', ')}.` : '';
+  return unmet(wanted, given).map((names) => {
+    const headings = names.map((name) => columns[name]?.headings[0]);
+    return `It has no column ${headings.join(' or ')}. Add one, or use --set ${headings[0]}=VALUE.${unknown}`;
+  });
 }

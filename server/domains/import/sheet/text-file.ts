@@ -6,9 +6,13 @@ import { type Sheet, tidyCell } from './sheet';
 
 const DELIMITERS = ['\t', ';', ','] as const;
 const SAMPLE_LENGTH = 20_000;
+// A file with control characters is not decoded reliably, and its names would be stored garbled.
+const NOT_TEXT = /[^\P{Cc}\s]/u;
 
 export function readTextFile(bytes: Uint8Array): Sheet {
   const text = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
+  if (NOT_TEXT.test(text))
+    throw new Error('It is not plain text in UTF-8, Shift_JIS or UTF-16. Save it again as CSV or xlsx.');
   const delimiter = delimiterOf(text);
   const rows = parse(text, {
     delimiter,

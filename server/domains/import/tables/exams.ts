@@ -1,8 +1,10 @@
 import type { ExamSlot } from '@kayoeru/contract/exam';
 import { type Day, dayOf } from '@kayoeru/contract/time';
+import { groupBy, maxBy } from 'es-toolkit';
 import { type ExamSessionRow, examSessions } from '../../school/model';
 import { merge } from '../merge';
 import { placeOf } from '../pairing';
+import type { Plan } from '../plan';
 import { type Entry, column, defineTable } from '../table';
 import { period, year } from '../values/dates';
 import type { Kind } from '../values/kind';
@@ -21,19 +23,41 @@ const periodInSeason = period(({ today, beside, note }) => {
   const stated = year.read(beside('year'));
   const entry = stated ?? yearOfEntry(today);
   if (!stated)
-    note(`A date with no year and no weekday is taken to be for entry in ${entry}. For another, use --set year=YEAR.`);
+    note(`A date with no year or weekday is taken to be for entry in ${entry}. --set year=YEAR changes that.`);
   return `${entry - 1}-10-01`;
 });
 
+interface Sitting {
+  day: Day;
+  slot: ExamSlot | undefined;
+  hasYear: boolean;
+}
+
 /** A date, which may carry its slot: 2月1日(月)午後. */
-const sitting: Kind<{ day: Day; slot: ExamSlot | undefined }> = {
+const sitting: Kind<Sitting> = {
   expected: 'one day',
   read: (text, surroundings) => {
     const { start, end } = periodInSeason.read(text, surroundings) ?? {};
     if (!start || (end && dayOf(end) !== dayOf(start))) return undefined;
-    return { day: dayOf(start), slot: examSlot.read(/午[前後]|[ap]m/i.exec(text.normalize('NFKC'))?.[0] ?? '') };
+    const plain = text.normalize('NFKC');
+    const slot = examSlot.read(/午[前後]|[ap]m/i.exec(plain)?.[0] ?? '');
+    return { day: dayOf(start), slot, hasYear: /年|\d{4}|\d[./-]\d+[./-]\d/.test(plain) };
   },
 };
+
+/** A slip in a weekday, 2月1日(火), would put one sitting in the next season and make that the current one. */
+function refuseStrays(entries: readonly Entry<{ date: Sitting; year: number }>[], plan: Plan): void {
+  const undated = entries.flatMap((entry) =>
+    entry.date?.hasYear === false ? { entry, season: yearOfEntry(entry.date.day) } : [],
+  );
+  for (const ofFile of Object.values(groupBy(undated, ({ entry }) => entry.origin.file))) {
+    const usual = maxBy(Object.values(groupBy(ofFile, ({ season }) => season)), ({ length }) => length)?.[0]?.season;
+    for (const { entry, season } of ofFile.filter((each) => each.season !== (each.entry.year ?? usual))) {
+      const message = `Its weekday fits entry in ${season}, not ${entry.year ?? usual}. Correct it, or write the year.`;
+      plan.problems.add(placeOf(entry.origin, 'date'), message);
+    }
+  }
+}
 
 const RETURNEES_ONLY = /^(?!.*一般).*帰国/;
 
@@ -52,18 +76,14 @@ export const examsTable = defineTable({
     score: column(deviationScore, SCORE_HEADINGS),
   },
   needs: [['schoolId'], ['date', 'label']],
-  across: { by: { scale: scale.read }, figures: ['score'], isOptional: true },
+  across: { by: { scale: scale.read }, figures: ['score'], needs: [['scale']], isOptional: true },
   async plan(entries, plan) {
+    refuseStrays(entries, plan);
     const sittings = entries.map(({ date, ...entry }) => {
       const row: Entry<ExamSessionRow> = date ? { ...entry, date: date.day } : entry;
       if (date?.slot) row.slot ??= date.slot;
       if (RETURNEES_ONLY.test(entry.label ?? '')) row.returnee ??= true;
       if (entry.scale) row[entry.scale] = entry.score;
-      else if (entry.score)
-        plan.problems.add(
-          placeOf(entry.origin, 'score'),
-          'It has no scale. Add a column scale, or use --set scale=VALUE.',
-        );
       return row;
     });
     await merge(plan, examSessions, sittings, {

@@ -1,9 +1,9 @@
 import { PLACEMENT_CATEGORIES } from '@kayoeru/contract/history';
 import { memoize } from 'es-toolkit';
+import { spellingKey } from '../../../core/search-key';
 import { graduatingClasses, placementHistories } from '../../history/model';
 import { standardUniversityName } from '../../history/universities';
 import { merge } from '../merge';
-import { placeOf } from '../pairing';
 import { isTotal } from '../sheet/body';
 import { column, defineTable } from '../table';
 import { year } from '../values/dates';
@@ -17,10 +17,12 @@ const university: PlainKind<string> = {
   read: memoize((text: string) => phrase.read(text) && standardUniversityName(phrase.read(text) ?? text)),
 };
 
-/** Kept as written, unless only its width sets it apart from a standard one. */
+const STANDARD_CATEGORIES = new Map(PLACEMENT_CATEGORIES.map((name) => [spellingKey(name), name]));
+
+/** Kept as written, unless it is a standard one in another width or case. */
 const category: PlainKind<string> = {
   expected: phrase.expected,
-  read: (text) => PLACEMENT_CATEGORIES.find((name) => name === text.normalize('NFKC')) ?? phrase.read(text),
+  read: memoize((text: string) => STANDARD_CATEGORIES.get(spellingKey(text)) ?? phrase.read(text)),
 };
 
 const GROUP = new RegExp(
@@ -29,7 +31,7 @@ const GROUP = new RegExp(
 );
 
 function categoryInHeading(text: string): string | undefined {
-  return GROUP.test(text) ? text : undefined;
+  return GROUP.test(text.toUpperCase()) ? category.read(text) : undefined;
 }
 
 function universityInHeading(text: string): string | undefined {
@@ -53,6 +55,7 @@ export const placementsTable = defineTable({
   across: {
     by: { year: year.read, category: categoryInHeading, university: universityInHeading },
     figures: ['count', 'graduates'],
+    needs: [['category', 'university']],
   },
   async plan(entries, plan) {
     const rows = entries.map((entry) => {
@@ -60,9 +63,7 @@ export const placementsTable = defineTable({
       const row = { university: null, ...entry };
       // With years across the columns, the graduates and the total are rows among the universities.
       if (graduates.headings.includes(label)) return { ...row, count: undefined, graduates: entry.count };
-      if (label && !isTotal(label)) return row;
-      if (!label && entry.count) plan.problems.add(placeOf(entry.origin, 'count'), 'It has no category or university.');
-      return { ...row, count: undefined };
+      return isTotal(label) || isTotal(entry.category ?? '') ? { ...row, count: undefined } : row;
     });
     await merge(plan, placementHistories, rows, {
       key: ['schoolId', 'year', 'category', 'university'],

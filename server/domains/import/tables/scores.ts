@@ -16,7 +16,7 @@ export const scoresTable = defineTable({
     sex: column(sex, SEX_HEADINGS),
   },
   needs: [['schoolId'], ['year'], ['scale']],
-  across: { by: { year: year.read, scale: scale.read, sex: sex.read }, figures: ['score'] },
+  across: { by: { year: year.read, scale: scale.read, sex: sex.read }, figures: ['score'], needs: [] },
   async plan(entries, plan) {
     const scores = entries.map((entry) => ({ sex: null, ...entry }));
     await merge(plan, scoreHistories, scores, { key: ['schoolId', 'year', 'scale', 'sex'], figure: 'score' });
