@@ -6,12 +6,12 @@ import { saying } from './input';
 import { Gender, SchoolSummary, SchoolType } from './school';
 import { ClockTime, Day } from './time';
 
-export const SEARCH_SORTS = ['score', 'commute'] as const;
+const SEARCH_SORTS = ['score', 'commute'] as const;
 export type SearchSort = (typeof SEARCH_SORTS)[number];
 
 /** `earlier` is every day of the season before January, and `later` every day after 5 February. */
-export const EXAM_PERIODS = ['earlier', 'later'] as const;
-export type ExamPeriod = (typeof EXAM_PERIODS)[number];
+const EXAM_PERIODS = ['earlier', 'later'] as const;
+type ExamPeriod = (typeof EXAM_PERIODS)[number];
 
 /** A day, or one of `EXAM_PERIODS`. */
 export type ExamDateChoice = string;
@@ -20,15 +20,13 @@ export function isExamPeriod(choice: ExamDateChoice): choice is ExamPeriod {
   return EXAM_PERIODS.some((period) => period === choice);
 }
 
-const ExamDateChoice = z
-  .string()
-  .refine(
-    (choice) => isExamPeriod(choice) || Day.safeParse(choice).success,
-    saying({
-      en: 'Give YYYY-MM-DD, "earlier" or "later".',
-      ja: 'YYYY-MM-DD、earlier、later のいずれかで指定してください。',
-    }),
-  );
+const ExamDateChoice = z.string().refine(
+  (choice) => isExamPeriod(choice) || Day.safeParse(choice).success,
+  saying({
+    en: 'Give YYYY-MM-DD, "earlier" or "later".',
+    ja: 'YYYY-MM-DD、earlier、later のいずれかで指定してください。',
+  }),
+);
 
 const DepartureTime = z
   .string()
@@ -102,6 +100,8 @@ const FILTER_FIELDS = {
 
 export type Filter = keyof typeof FILTER_FIELDS;
 export const FILTERS = Object.keys(FILTER_FIELDS) as Filter[];
+/** Every filter but the name. */
+export const CRITERIA = FILTERS.filter((filter) => filter !== 'name');
 
 export function isFilterSet(query: SchoolQuery, filter: Filter): boolean {
   return FILTER_FIELDS[filter].some((field) => {

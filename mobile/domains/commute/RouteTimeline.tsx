@@ -16,7 +16,6 @@ import { useLegWords } from './texts';
 export function RouteTimeline({ commute }: { commute: Commute }): ReactNode {
   const t = useText();
   const word = useSchoolWord();
-  const { nameOf, durationOf } = useLegWords();
   const { legs, spareMinutes } = commute;
   return (
     <Column role="list" aria-label={t('route')}>
@@ -24,20 +23,9 @@ export function RouteTimeline({ commute }: { commute: Commute }): ReactNode {
         <Stop time={commute.latestDeparture} icon={House} name={word('leaveHome')} />
         <Stretch mode="walk" color={null} name={t('toStation', { count: MINUTES_TO_STATION })} />
       </View>
-      {legs.map((leg, index) => {
-        const reached = legs[index - 1]?.arrival ?? leg.departure;
-        const wait = leg.staysAboard ? 0 : toMinutes(leg.departure) - toMinutes(reached);
-        return (
-          <View key={index} role="listitem">
-            <Stop
-              time={leg.departure}
-              name={leg.from}
-              {...(wait > 0 && { reached, note: t('wait', { count: wait }) })}
-            />
-            <Stretch mode={leg.mode} color={leg.color} name={nameOf(leg)} duration={durationOf(leg)} />
-          </View>
-        );
-      })}
+      {legs.map((leg, index) => (
+        <Step key={index} leg={leg} before={legs[index - 1]} />
+      ))}
       <View role="listitem">
         <Stop
           time={commute.arrival}
@@ -47,6 +35,22 @@ export function RouteTimeline({ commute }: { commute: Commute }): ReactNode {
         />
       </View>
     </Column>
+  );
+}
+
+function Step({ leg, before }: { leg: CommuteLeg; before: CommuteLeg | undefined }): ReactNode {
+  const t = useText();
+  const { nameOf, durationOf } = useLegWords();
+  const count = before && !leg.staysAboard ? toMinutes(leg.departure) - toMinutes(before.arrival) : 0;
+  const pause = count > 0 && {
+    reached: before?.arrival,
+    note: t(before?.mode === 'walk' ? 'wait' : 'change', { count }),
+  };
+  return (
+    <View role="listitem">
+      <Stop time={leg.departure} name={leg.from} {...pause} />
+      <Stretch mode={leg.mode} color={leg.color} name={nameOf(leg)} duration={durationOf(leg)} />
+    </View>
   );
 }
 
@@ -130,6 +134,7 @@ function Line({ clock, mark, note, children }: LineProps): ReactNode {
 const useText = defineTexts({
   route: { ja: '通学経路', en: 'Route' },
   toStation: { ja: '駅まで{{count}}分を見込んでいます', en: 'Allows {{count}} minutes to the station' },
+  change: { ja: '乗換 {{count}}分', en: '{{count}} min to change' },
   wait: { ja: '待ち {{count}}分', en: '{{count}} min wait' },
   arrive: { ja: '学校に到着', en: 'At the gate' },
   spare: { ja: '始業の{{count}}分前', en: '{{count}} min to spare' },

@@ -58,11 +58,11 @@ export function SchoolCommute({ school }: { school: SchoolDetail }): ReactNode {
 const useText = defineTexts({
   title: { ja: '平日朝の通学', en: 'Weekday commute' },
   ownStart: {
-    ja: 'この学校の始業 {{time}} に間に合う、最も遅い経路です',
+    ja: 'この学校の始業 {{time}} に間に合う、最も遅い経路',
     en: 'The latest route for this school’s {{time}} start',
   },
   usualStart: {
-    ja: '始業時刻が未登録のため、設定の {{time}} で計算しています',
+    ja: '始業時刻が未登録のため、設定の {{time}} で計算',
     en: 'This school’s start time is not known, so your usual {{time}} is used',
   },
   estimated: {

@@ -25,14 +25,13 @@ export function KeyFigures({ school }: { school: SchoolSummary | undefined }): R
     value: String(score ?? NO_FIGURE),
     note: scoreSource ? sourceText(scoreSource) : undefined,
   };
+  const remarks =
+    commute && facts(commute.estimated && common('estimate'), scoreSource && transfersText(commute.transfers));
   const minutes: Figure = {
-    label: facts(word('commute'), commute?.estimated && common('estimate')),
+    label: word('commute'),
     value: String(commute?.minutes ?? NO_FIGURE),
     unit: commute ? word('minutesUnit') : undefined,
-    note:
-      commute && scoreSource
-        ? transfersText(commute.transfers)
-        : word('fromStation', { station: homeStation?.name ?? '' }),
+    note: remarks || word('fromStation', { station: homeStation?.name ?? '' }),
   };
   const departure: Figure = {
     label: word('leaveHome'),

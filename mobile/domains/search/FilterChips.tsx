@@ -1,4 +1,5 @@
-import { FILTERS, type Filter, isFilterSet } from '@kayoeru/contract/search';
+import { CRITERIA, FILTERS, type Filter, isFilterSet } from '@kayoeru/contract/search';
+import { partition } from 'es-toolkit/array';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
 import { Pill, PillStrip, RoundButton } from '@/components';
@@ -19,19 +20,17 @@ export function FilterChips({ except }: Props): ReactNode {
   const { query } = useSearchFilters();
   const summaries = useFilterSummaries(query);
   const [opened, setOpened] = useState<Filter | null>(null);
-  const chips = FILTERS.filter((filter) => filter !== except)
-    .map((filter) => ({ filter, isSet: isFilterSet(query, filter) }))
-    .sort((a, b) => Number(b.isSet) - Number(a.isSet));
+  const offered = FILTERS.filter((filter) => filter !== except);
+  const [set, unset] = partition(offered, (filter) => isFilterSet(query, filter));
   return (
     <>
-      <PillStrip role="group" aria-label={t('filters')}>
-        {chips.map(({ filter, isSet }) => (
-          <Pill
-            key={filter}
-            label={isSet ? summaries[filter]() : filterName(filter)}
-            selected={isSet}
-            onPress={() => setOpened(filter)}
-          />
+      {/* A chip that moves to the front takes the strip back there with it. */}
+      <PillStrip key={set.length} role="group" aria-label={t('filters')}>
+        {set.map((filter) => (
+          <Pill key={filter} selected label={summaries[filter]()} onPress={() => setOpened(filter)} />
+        ))}
+        {unset.map((filter) => (
+          <Pill key={filter} label={filterName(filter)} onPress={() => setOpened(filter)} />
         ))}
       </PillStrip>
       {opened && <FilterSheet filters={[opened]} onClose={() => setOpened(null)} />}
@@ -40,13 +39,13 @@ export function FilterChips({ except }: Props): ReactNode {
 }
 
 /** Opens all the filters at once. */
-export function FilterButton({ except }: Props): ReactNode {
+export function FilterButton(): ReactNode {
   const t = useSearchText();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
       <RoundButton icon={SlidersHorizontal} label={t('filters')} onPress={() => setOpen(true)} />
-      {isOpen && <FilterSheet filters={FILTERS.filter((filter) => filter !== except)} onClose={() => setOpen(false)} />}
+      {isOpen && <FilterSheet filters={CRITERIA} onClose={() => setOpen(false)} />}
     </>
   );
 }

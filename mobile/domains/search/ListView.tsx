@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -16,13 +15,14 @@ import {
 import { useCommonText } from '@/core/text/common';
 import { useFormats } from '@/core/text/format';
 import { gutter, space } from '@/tokens';
+import { COMPARED, openComparison } from '../compare/links';
 import { useProfile } from '../profile/hooks';
 import { FictionNotice } from '../school/FictionNotice';
 import { openSchool } from '../school/links';
 import { useScaleName, useSchoolWord } from '../school/vocabulary';
 import { FilterButton, FilterChips } from './FilterChips';
 import { useSearchFilters, useSearchResults } from './hooks';
-import { COMPARED, usePicking } from './picking';
+import { usePicking } from './picking';
 import type { AnsweredSearch } from './repository';
 import { ResultList } from './ResultList';
 import { ResultsBar } from './ResultsBar';
@@ -90,7 +90,7 @@ function Head({ results, viewSwitch }: { results: AnsweredSearch | undefined; vi
         <Column grow>
           <SearchField label={t('name')} value={query.q ?? ''} onChange={(q) => change({ q: q || undefined })} />
         </Column>
-        <FilterButton except="name" />
+        <FilterButton />
       </Row>
       <FilterChips except="name" />
     </>
@@ -108,7 +108,7 @@ function CompareBar({ picked, onCancel }: { picked: readonly string[]; onCancel:
         flex={1}
         label={isEnough ? t('comparePicked', { count: picked.length }) : t('pickSchools', COMPARED)}
         disabled={!isEnough}
-        onPress={() => router.push({ pathname: '/compare', params: { ids: picked.join(',') } })}
+        onPress={() => openComparison(picked)}
       />
     </Row>
   );

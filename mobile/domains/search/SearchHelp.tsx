@@ -1,4 +1,4 @@
-import { FILTERS, isFilterSet, withoutFilters } from '@kayoeru/contract/search';
+import { CRITERIA, isFilterSet, withoutFilters } from '@kayoeru/contract/search';
 import School from 'lucide-react-native/icons/school';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
@@ -13,7 +13,7 @@ export function NoMatches({ results: { relaxation, query } }: { results: Answere
   const t = useSearchText();
   const filterName = useFilterName();
   const { change } = useSearchFilters();
-  if (!FILTERS.some((filter) => isFilterSet(query, filter))) {
+  if (!relaxation && !CRITERIA.some((filter) => isFilterSet(query, filter))) {
     return <Prompt icon={School} title={t('noSchools')} />;
   }
   return (
@@ -25,7 +25,7 @@ export function NoMatches({ results: { relaxation, query } }: { results: Answere
       }
       action={{
         label: t(relaxation ? 'relax' : 'clearAll'),
-        onPress: () => change(withoutFilters(query, relaxation ? [relaxation.filter] : FILTERS)),
+        onPress: () => change(withoutFilters(query, relaxation ? [relaxation.filter] : CRITERIA)),
       }}
     />
   );

@@ -2,9 +2,8 @@ import { xor } from 'es-toolkit/array';
 import { useState } from 'react';
 import { tick } from '@/core/haptics';
 import { showToast } from '@/core/toast';
+import { COMPARED } from '../compare/links';
 import { useSearchText } from './texts';
-
-export const COMPARED = { min: 2, max: 4 };
 
 export interface Picking {
   /** Null until picking starts. Picks outlast a change of filters. */

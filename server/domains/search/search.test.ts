@@ -208,6 +208,11 @@ describe('help', () => {
     });
     expect(search({ prefectures: ['chiba'], types: ['national'] }).relaxation).toBeNull();
   });
+
+  test('a name is given up only if no school has it', () => {
+    expect(search({ q: 'blankPublic', types: ['private'] }).relaxation).toEqual({ filter: 'types', count: 1 });
+    expect(search({ q: 'nobody', types: ['private'] }).relaxation).toEqual({ filter: 'name', count: 3 });
+  });
 });
 
 describe('any search', () => {

@@ -1,7 +1,9 @@
 import { type CommuteSummary, LONGEST_COMMUTE, MOST_TRANSFERS } from '@kayoeru/contract/commute';
 import type { ScoreScale, Sex } from '@kayoeru/contract/exam';
 import {
+  CRITERIA,
   FILTERS,
+  type Filter,
   type SchoolQuery,
   type SearchResults,
   type SearchSort,
@@ -37,11 +39,13 @@ export function searchSchools(catalogue: Catalogue, searcher: Searcher, query: S
   const order = ORDERS[query.sort ?? 'score'];
   const list = (reach: keyof Found): Match[] =>
     sure[reach].sort(order).concat(query.includeUnknown ? unknown[reach].sort(order) : []);
+  // Someone who has typed a school's name wants that school, so the name is the last thing to give up.
+  const removable = named.size > 0 ? CRITERIA : FILTERS;
   return {
     schools: list('within'),
     band: list('band'),
     unknownCount: unknown.within.length,
-    relaxation: sure.within.length === 0 ? bestRelaxation(query, siftBy) : null,
+    relaxation: sure.within.length === 0 ? bestRelaxation(query, removable, siftBy) : null,
     scale: searcher.scale,
     examDates: catalogue.examDates,
   };
@@ -70,11 +74,17 @@ function sift(catalogue: Catalogue, searcher: Searcher, query: SchoolQuery, name
   return { sure, unknown };
 }
 
-function bestRelaxation(query: SchoolQuery, siftBy: (query: SchoolQuery) => Sifted): SearchResults['relaxation'] {
-  const relaxations = FILTERS.filter((filter) => isFilterSet(query, filter)).map((filter) => ({
-    filter,
-    count: siftBy(withoutFilters(query, [filter])).sure.within.length,
-  }));
+function bestRelaxation(
+  query: SchoolQuery,
+  removable: readonly Filter[],
+  siftBy: (query: SchoolQuery) => Sifted,
+): SearchResults['relaxation'] {
+  const relaxations = removable
+    .filter((filter) => isFilterSet(query, filter))
+    .map((filter) => ({
+      filter,
+      count: siftBy(withoutFilters(query, [filter])).sure.within.length,
+    }));
   const best = maxBy(relaxations, ({ count }) => count);
   return best?.count ? best : null;
 }
