@@ -1,0 +1,23 @@
+import holidayTable from '@holiday-jp/holiday_jp';
+import { shiftDay } from '@kayoeru/contract/time';
+import { expect, test } from 'vitest';
+import { firstOfMonth, holidayOn, toneOfDay } from './days';
+
+test('the holidays worked out by rule are those of a published table, for 25 years', () => {
+  const days = Array.from({ length: 25 * 365 }, (_, index) => shiftDay('2025-01-01', index));
+  expect(days.filter(holidayOn)).toEqual(days.filter((day) => day in holidayTable.holidays));
+});
+
+test('Saturdays are blue, and Sundays and holidays red', () => {
+  expect(['2037-05-01', '2037-05-02', '2037-05-05', '2037-05-10'].map(toneOfDay)).toEqual([
+    'text',
+    'blue',
+    'rose',
+    'rose',
+  ]);
+});
+
+test('turning from a long month skips none', () => {
+  expect(firstOfMonth('2037-01-31', 1)).toBe('2037-02-01');
+  expect(firstOfMonth('2037-01-01', -1)).toBe('2036-12-01');
+});
