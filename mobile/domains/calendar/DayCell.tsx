@@ -23,7 +23,7 @@ export interface Grid {
 
 export const GridContext = createContext<Grid | null>(null);
 
-const MOST_DOTS = 4;
+const MOST_DOTS = 3;
 
 export function DayCell({ date }: { date?: DateData }): ReactNode {
   const t = useText();
@@ -37,10 +37,7 @@ export function DayCell({ date }: { date?: DateData }): ReactNode {
   const isToday = day === grid.today;
   const [held, bookings] = partition(grid.byDay[day] ?? [], ({ kind }) => kind === 'held');
   // However busy the day, each kind that it has keeps a dot.
-  const dots = [...held.slice(0, MOST_DOTS - Math.min(bookings.length, MOST_DOTS / 2)), ...bookings].slice(
-    0,
-    MOST_DOTS,
-  );
+  const dots = [...held.slice(0, MOST_DOTS - Math.min(bookings.length, 1)), ...bookings].slice(0, MOST_DOTS);
   const label = formats.facts(
     formats.day(day),
     isToday && t('today'),
@@ -75,8 +72,10 @@ const useStyles = themedStyles((palette) => ({
     alignSelf: 'stretch',
     alignItems: 'center',
     gap: space.xxs,
-    paddingVertical: space.xxs,
-    borderRadius: corner.tile,
+    paddingTop: space.xxs,
+    paddingBottom: space.xs,
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
   },
   pressed: { backgroundColor: palette.pressed },
   disc: {

@@ -37,6 +37,6 @@ function Meaning({ label, ...dot }: { label: string; tint: TintName; hollow?: bo
   );
 }
 
-const styles = StyleSheet.create({ line: { columnGap: space.md, rowGap: space.none } });
+const styles = StyleSheet.create({ line: { columnGap: space.sm, rowGap: space.none } });
 
 const useText = defineTexts({ legend: { ja: '凡例', en: 'Legend' } });

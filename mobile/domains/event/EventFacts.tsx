@@ -19,14 +19,14 @@ export function EventFacts({ event, now }: { event: SchoolEvent; now: Date }): R
   const formats = useFormats();
   const typeName = useEventTypeName();
   const capacityName = useCapacityName();
-  const statuses = useStatuses(event, now);
+  const { standing, booked } = useStatuses(event, now);
   const opens = event.bookingOpensAt ? formats.moment(event.bookingOpensAt) : event.bookingOpensText;
   return (
     <Column gap="sm">
       <Row wrap>
         <Badge label={typeName(event.type)} tint={TYPE_TINTS[event.type]} />
-        {statuses.length === 0 && <Badge label={capacityName('unknown')} />}
-        {statuses.map((status) => (
+        {standing.length === 0 && <Badge label={capacityName('unknown')} />}
+        {[...standing, ...booked].map((status) => (
           <Badge key={status.label} {...status} />
         ))}
         <Text variant="caption" tone="muted">

@@ -23,7 +23,9 @@ interface Props {
 
 /** An event on a timeline, with its bell. */
 export function EventRow({ event, now, when, detail, hollow, remarks = [] }: Props): ReactNode {
-  const badges = [...remarks, ...useStatuses(event, now)];
+  const { standing, booked } = useStatuses(event, now);
+  const hasSeat = event.pref.booked && event.capacityStatus !== 'cancelled_event';
+  const badges = [...remarks, ...(hasSeat ? booked : standing)];
   const isOver = isPast(event, now);
   return (
     <TimedEntry when={when} tint={TYPE_TINTS[event.type]} hollow={hollow}>

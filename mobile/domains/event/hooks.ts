@@ -1,11 +1,19 @@
 import { type SchoolEvent, type SwitchChanges, withImplied } from '@kayoeru/contract/event';
 import type { AlertSituation } from '@kayoeru/contract/outlook';
 import type { Remote } from '@/core/network/api';
+import { asFailure } from '@/core/network/failure';
 import { useRefreshOnReturn } from '@/core/network/refresh';
-import { useAppDispatch } from '@/core/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/core/store/hooks';
 import { useFavorite, useFavorites } from '../favorite/hooks';
 import { useProfile } from '../profile/hooks';
-import { eventApi, eventSwitched, useEventWithEdits, useEventsWithEdits, useSchoolEventsWithEdits } from './repository';
+import {
+  eventApi,
+  eventSwitched,
+  selectListedEvent,
+  useEventWithEdits,
+  useEventsWithEdits,
+  useSchoolEventsWithEdits,
+} from './repository';
 
 /** The favourites' events and every saved one, with any edits that are waiting. */
 export function useOwnEvents(): Remote<SchoolEvent[]> {
@@ -36,10 +44,14 @@ export function useSchoolEvents(schoolId: string): Remote<SchoolEvent[]> {
 /** The user's own list comes first, since it is kept fresh and every row shows it. */
 export function useEvent(id: string): Remote<SchoolEvent> {
   const own = useOwnEvents();
-  const single = useEventWithEdits(eventApi.useEventQuery(id));
+  const query = eventApi.useEventQuery(id);
+  const listed = useAppSelector((state) => selectListedEvent(state, id));
+  const single = useEventWithEdits({ ...query, data: query.currentData ?? listed });
+  const failure = asFailure(query.error);
+  const isGone = failure.kind === 'refused' && failure.status === 404;
   return {
     ...single,
-    data: own.data?.find((event) => event.id === id) ?? single.data,
+    data: isGone ? undefined : (own.data?.find((event) => event.id === id) ?? single.data),
     refetch: () => Promise.all([own.refetch(), single.refetch()]),
   };
 }

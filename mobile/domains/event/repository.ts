@@ -4,6 +4,7 @@ import { api, keptOffline } from '@/core/network/api';
 import { path } from '@/core/network/client';
 import { defineEdit } from '@/core/offline/outbox';
 import { defineOverlay } from '@/core/offline/overlay';
+import type { AppState } from '@/core/store/state';
 
 export const eventApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -28,6 +29,14 @@ export const eventApi = api.injectEndpoints({
     }),
   }),
 });
+
+/** An event as its school's page last listed it. */
+export function selectListedEvent(state: AppState, id: string): SchoolEvent | undefined {
+  return eventApi.util
+    .selectCachedArgsForQuery(state, 'schoolEvents')
+    .flatMap((schoolId) => eventApi.endpoints.schoolEvents.select(schoolId)(state).data ?? [])
+    .find((event) => event.id === id);
+}
 
 export const eventSwitched = defineEdit<{ event: SchoolEvent; changes: SwitchChanges }>('event/switched', {
   // Each switch waits by itself. Merged, an early one would overtake an "all on" that came after it.

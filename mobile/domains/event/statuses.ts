@@ -7,8 +7,8 @@ import { CAPACITY_TINTS, useCapacityName } from './vocabulary';
 
 export type Status = ComponentProps<typeof Badge>;
 
-/** What is known of where an event stands: its seats, and whether the user has one. */
-export function useStatuses(event: SchoolEvent, now: Date): Status[] {
+/** What is known of where an event stands, and whether the user has a seat. Each is one badge or none. */
+export function useStatuses(event: SchoolEvent, now: Date): Record<'standing' | 'booked', Status[]> {
   const t = useText();
   const capacityName = useCapacityName();
   const { capacityStatus: capacity, bookingClosesAt: deadline } = event;
@@ -21,7 +21,7 @@ export function useStatuses(event: SchoolEvent, now: Date): Status[] {
     return capacity === 'unknown' ? [] : [seats];
   }
 
-  return event.pref.booked ? [...standing(), { label: t('booked'), tint: 'blue', icon: Check }] : standing();
+  return { standing: standing(), booked: event.pref.booked ? [{ label: t('booked'), tint: 'blue', icon: Check }] : [] };
 }
 
 const useText = defineTexts({

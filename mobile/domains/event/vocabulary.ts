@@ -55,9 +55,8 @@ export function knownTime(moment: Moment): ClockTime | null {
 }
 
 /** 5月23日（土）10:00–11:30, with as much as is known. */
-export function spanText({ startsAt, endsAt }: EventSpan, { moment }: Formats): string {
-  const start = moment(startsAt);
+export function spanText({ startsAt, endsAt }: EventSpan, { moment }: Formats, start = moment(startsAt)): string {
   if (endsAt === null) return start;
-  if (dayOf(endsAt) !== dayOf(startsAt)) return `${start} – ${moment(endsAt)}`;
+  if (dayOf(endsAt) !== dayOf(startsAt)) return `${moment(startsAt)} – ${moment(endsAt)}`;
   return hasTime(endsAt) ? `${start}–${timeOf(endsAt)}` : start;
 }

@@ -2,6 +2,7 @@ import { DIGEST_TIME } from '@kayoeru/contract/news';
 import { ALERT_TOPICS } from '@kayoeru/contract/outlook';
 import type { NotificationCategories } from '@kayoeru/contract/profile';
 import { router } from 'expo-router';
+import AlarmClockCheck from 'lucide-react-native/icons/alarm-clock-check';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
@@ -14,6 +15,7 @@ import { useProfile } from '../profile/hooks';
 import { preferencesChanged } from '../profile/repository';
 import { PermissionNotice } from './PermissionNotice';
 import { KIND_LOOKS } from './kind-looks';
+import { systemAlerts } from './system-alerts';
 
 export function NotificationSettings(): ReactNode {
   const t = useText();
@@ -44,6 +46,15 @@ export function NotificationSettings(): ReactNode {
       <RowGroup>
         <Category name="emailFallback" icon={Mail} tint="grey" title={t('email')} detail={t('emailDetail')} />
         <ListRow icon={BellRing} tint="grey" title={t('byEvent')} onPress={() => router.push('/event-alerts')} />
+        {systemAlerts.openAlarmSettings && (
+          <ListRow
+            icon={AlarmClockCheck}
+            tint="grey"
+            title={t('onTime')}
+            detail={t('onTimeDetail')}
+            onPress={systemAlerts.openAlarmSettings}
+          />
+        )}
       </RowGroup>
     </>
   );
@@ -71,6 +82,11 @@ const useText = defineTexts({
   emailDetail: {
     ja: '空席・予約開始・中止が端末に届かなかったとき',
     en: 'When a seat, a reminder or a called-off event reaches no device',
+  },
+  onTime: { ja: '予約開始を時間どおりに通知', en: 'Reminders on the minute' },
+  onTimeDetail: {
+    ja: '端末の「アラームとリマインダー」で許可すると遅れません',
+    en: 'Allow “Alarms & reminders”, or Android may delay them',
   },
   byEvent: { ja: 'イベントごとの通知', en: 'Alerts for each event' },
 });

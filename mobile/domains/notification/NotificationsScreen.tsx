@@ -7,7 +7,6 @@ import Settings2 from 'lucide-react-native/icons/settings-2';
 import { type ReactNode, useEffect, useState } from 'react';
 import {
   BackHeader,
-  Badge,
   Column,
   ListRow,
   Loaded,
@@ -97,7 +96,11 @@ function NotificationRow({ notification, isNew }: { notification: StoredNotifica
           <Text variant="caption" tone="muted">
             {timeOf(notification.createdAt)}
           </Text>
-          {isNew && <Badge tint="rose" label={t('new')} />}
+          {isNew && (
+            <Text variant="caption" bold tone="accent">
+              {t('new')}
+            </Text>
+          )}
         </Column>
       }
       onPress={() => openAlert(notification)}

@@ -3,6 +3,9 @@ import { toInstant } from '@kayoeru/contract/time';
 import { isEqual } from 'es-toolkit/predicate';
 import type { Scheduler } from './system-alerts-interface';
 
+// Android drops the alarms of an app that is stopped by force, yet still lists them, so each run sets them anew.
+let isFirstOfRun = true;
+
 /**
  * Makes the device's schedule match a list, and gives the reminders that the device answers for.
  * The server delivers the rest itself. `heldKeys` are those that the last call gave.
@@ -22,7 +25,7 @@ export async function mirror(
   async function hold(reminder: Reminder): Promise<boolean> {
     // On a fast clock it has been shown while the server still lists it.
     if (toInstant(reminder.at) <= new Date()) return heldKeys.includes(reminder.key);
-    if (scheduled.some((old) => isEqual(old, reminder))) return true;
+    if (!isFirstOfRun && scheduled.some((old) => isEqual(old, reminder))) return true;
     return scheduler.put(reminder).then(
       () => true,
       () => false,
@@ -31,5 +34,6 @@ export async function mirror(
 
   const held: Reminder[] = [];
   for (const reminder of reminders) if (await hold(reminder)) held.push(reminder);
+  isFirstOfRun = false;
   return held;
 }

@@ -33,6 +33,7 @@ export interface SystemAlerts {
   /** Takes away all that is showing or scheduled. */
   clear(): Promise<void>;
   openSettings?: () => void;
+  openAlarmSettings?: () => void;
   scheduler?: Scheduler;
   backgroundTask?: BackgroundTask;
 }

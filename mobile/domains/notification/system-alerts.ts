@@ -24,11 +24,13 @@ Notifications.setNotificationHandler({
 /** Android lists channels in its own settings, so they are named in its language. */
 async function openChannel(channel: Channel): Promise<Channel> {
   if (Platform.OS !== 'android') return channel;
-  const { HIGH, DEFAULT } = Notifications.AndroidImportance;
-  await Notifications.setNotificationChannelAsync(channel, {
+  const { HIGH, DEFAULT, NONE } = Notifications.AndroidImportance;
+  const opened = await Notifications.setNotificationChannelAsync(channel, {
     name: useChannelName.in[getLocales()[0].languageCode === 'ja' ? 'ja' : 'en'](channel),
     importance: channel === 'urgent' ? HIGH : DEFAULT,
   });
+  // Android would take the notification and drop it, and it would count as shown.
+  if (opened?.importance === NONE) throw new Error(`The user has turned off the ${channel} channel.`);
   return channel;
 }
 
@@ -62,10 +64,16 @@ const scheduler: Scheduler = {
   cancel: (key) => Notifications.cancelScheduledNotificationAsync(key),
 };
 
+// From Android 14 a reminder may come late unless the user allows exact alarms.
+const asksForExactAlarms = Platform.OS === 'android' && Platform.Version >= 34;
+
 export const systemAlerts: SystemAlerts = {
   scheduler,
   backgroundTask,
   openSettings: () => void Linking.openSettings(),
+  openAlarmSettings: asksForExactAlarms
+    ? () => void Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+    : undefined,
   show: (payload) => post(payload.id, payload),
 
   async readPermission() {
@@ -77,7 +85,7 @@ export const systemAlerts: SystemAlerts = {
 
   async askPermission() {
     // Android puts the question only for an app that has a channel.
-    await openChannel('urgent');
+    await Promise.allSettled([openChannel('urgent'), openChannel('general')]);
     await Notifications.requestPermissionsAsync();
   },
 
