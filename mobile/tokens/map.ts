@@ -35,8 +35,8 @@ export const mapColors = { light, dark };
 
 /** In points. Marks keep their size at every zoom and text size, since their places are worked out from it. */
 export const mapSize = {
-  dot: 9,
-  pin: 26,
+  dot: 8,
+  pin: 24,
   chosenPin: 34,
   /** The point under the chosen pin. */
   pointer: 7,

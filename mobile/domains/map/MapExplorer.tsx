@@ -11,7 +11,7 @@ import { type Frame, fitted, revealing, zoomed } from './geometry/camera';
 import { toPoint } from './geometry/plane';
 import { useArea, useReach, useRoute } from './hooks';
 import { MapNotice, PartlyLoaded } from './MapNotice';
-import { type Pin, strokesOf } from './scene';
+import { type Pin, pinsToFrame, strokesOf } from './scene';
 import { SchoolSheet } from './SchoolSheet';
 import { Surface } from './Surface';
 import type { SurfaceHandle } from './surface-props';
@@ -43,7 +43,7 @@ export function MapExplorer({ station, results, pins, limit, maxTransfers, width
   const area = useArea(limit, reach.data, results);
   const band = useArea(limit + BAND_MINUTES, reach.data, results);
   const route = strokesOf(commute.data?.legs ?? []);
-  const overview = fitted([home, ...pins], frame);
+  const overview = fitted([home, ...pinsToFrame(pins)], frame);
 
   const revealChosen = useEffectEvent(() => {
     if (!chosen) return;
@@ -68,7 +68,7 @@ export function MapExplorer({ station, results, pins, limit, maxTransfers, width
             onZoom={(factor) =>
               surface.current?.move((camera) => zoomed(camera, factor, { x: 0, y: (top - frame.bottom) / 2 }))
             }
-            onShowAll={() => surface.current?.move(() => overview)}
+            onShowAll={() => surface.current?.move(() => fitted([home, ...pins], frame))}
           />
           {pins.some(({ school }) => school.fictional) && <Badge label={word('fictional')} />}
         </View>

@@ -38,6 +38,7 @@ export interface Scene {
 const METRES_A_MINUTE = WALKING_METRES_A_MINUTE / DETOUR;
 /** A school reached with no minute to spare still gets ground under its pin. */
 const SCHOOL_GROUND_METRES = 300;
+const FEW_SCHOOLS = 10;
 
 /** The schools within the limit or its band, in the order of their claim to a label. */
 export function pinsOf(schools: readonly SchoolSummary[], limit: number, favoriteIds: readonly string[]): Pin[] {
@@ -55,6 +56,12 @@ export function pinsOf(schools: readonly SchoolSummary[], limit: number, favorit
     ({ school }) => -(school.score ?? 0),
     ({ school }) => school.commute.minutes,
   ]);
+}
+
+/** The map opens on the schools within the limit, and on the band too where those are few. */
+export function pinsToFrame(pins: readonly Pin[]): readonly Pin[] {
+  const within = pins.filter(({ isInBand }) => !isInBand);
+  return within.length < FEW_SCHOOLS ? pins : within;
 }
 
 /** Wherever one can be within the limit: at a station or a school, and on foot for the minutes that are left. */

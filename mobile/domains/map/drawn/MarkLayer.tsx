@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { corner } from '@/tokens';
 import type { Camera, Size } from '../geometry/camera';
 import { HomeFace } from '../marks/HomeFace';
-import { type Box, LAYERS, type Marks, type PinMark, overlaps } from '../marks/layout';
+import { type Box, LAYERS, type Marks, type PinMark, layerOf, overlaps } from '../marks/mark';
 import { NameFace } from '../marks/NameFace';
 import { PinFace } from '../marks/PinFace';
 import type { Pin } from '../scene';
@@ -74,7 +74,12 @@ function PinButton({
       aria-expanded={look === 'chosen'}
       tabIndex={isInView ? 0 : -1}
       onPress={() => onPress(school.id)}
-      style={({ pressed }) => [styles[look], placed({ x, y, width, height }), pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.pin,
+        { zIndex: layerOf(look, isInBand) },
+        placed({ x, y, width, height }),
+        pressed && styles.pressed,
+      ]}
     >
       <PinFace school={school} isInBand={isInBand} isFavorite={isFavorite} look={look} />
     </Pressable>
@@ -86,10 +91,8 @@ function placed({ x, y, width, height }: Box): ViewStyle {
 }
 
 const styles = StyleSheet.create({
-  dot: { zIndex: LAYERS.dot, borderRadius: corner.pill },
+  pin: { borderRadius: corner.pill },
   name: { zIndex: LAYERS.name, pointerEvents: 'none' },
-  label: { zIndex: LAYERS.label, borderRadius: corner.pill },
   home: { zIndex: LAYERS.home, pointerEvents: 'none' },
-  chosen: { zIndex: LAYERS.chosen, borderRadius: corner.card },
   pressed: { opacity: 0.7 },
 });

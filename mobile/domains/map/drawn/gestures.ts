@@ -1,6 +1,6 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
-import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import { type ComposedGesture, Gesture, PointerType } from 'react-native-gesture-handler';
 import { ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { timing } from '@/tokens';
@@ -53,7 +53,10 @@ export function useMapGestures(
     .onStart(({ x, y }) => glideTo(zoomed(read(), 2, fromMiddle(x, y))));
   const tap = Gesture.Tap()
     .maxDistance(TAP_SLOP)
-    .onStart(({ x, y }) => scheduleOnRN(onTap, pointUnder(read(), fromMiddle(x, y))));
+    .onStart(({ x, y, pointerType }) => {
+      // The Enter key on a pin counts as a tap too, but it is the pin's own.
+      if (pointerType !== PointerType.KEY) scheduleOnRN(onTap, pointUnder(read(), fromMiddle(x, y)));
+    });
 
   return {
     gesture: Gesture.Simultaneous(drag, pinch, doubleTap, tap),

@@ -4,7 +4,7 @@ import { type MapMarkerProps, Marker } from 'react-native-maps';
 import { space, timing } from '@/tokens';
 import type { Point } from '../geometry/plane';
 import { HomeFace } from '../marks/HomeFace';
-import { type Box, LAYERS, type Marks } from '../marks/layout';
+import { type Box, LAYERS, type Marks, layerOf } from '../marks/mark';
 import { NameFace } from '../marks/NameFace';
 import { PinFace } from '../marks/PinFace';
 import { usePinLabel } from '../texts';
@@ -28,7 +28,7 @@ export function Markers({ marks, home, scale, onPress }: Props): ReactNode {
             key={`${pin.school.id} ${label} ${look} ${pin.isFavorite}`}
             {...{ box, scale }}
             place={pin}
-            zIndex={LAYERS[look]}
+            zIndex={layerOf(look, pin.isInBand)}
             accessibilityRole="button"
             accessibilityLabel={label}
             onPress={() => onPress(pin.school.id)}

@@ -3,7 +3,7 @@ import Svg, { Text } from 'react-native-svg';
 import { typeface } from '@/tokens';
 import { mapSize } from '@/tokens/map';
 import { useMapColors } from '../colors';
-import type { NameMark } from './layout';
+import type { NameMark } from './mark';
 
 /** How far a Japanese character's baseline lies below its middle, in ems. */
 const BASELINE = 0.38;

@@ -8,7 +8,7 @@ import { mapSize } from '@/tokens/map';
 import { useMapColors } from '../colors';
 import type { Pin } from '../scene';
 import { useMapText } from '../texts';
-import type { PinMark } from './layout';
+import type { PinMark } from './mark';
 
 type Props = Pick<Pin, 'school' | 'isInBand' | 'isFavorite'> & Pick<PinMark, 'look'>;
 
