@@ -9,7 +9,7 @@ export type MapPath = z.infer<typeof Path>;
 export const BaseMap = z.object({
   /** Closed rings. All else is sea, unless there are none. */
   land: z.array(Path),
-  tracks: z.array(Path),
+  tracks: z.array(z.object({ color: z.string().nullable(), paths: z.array(Path) })),
   /** The most important first. */
   stations: z.array(Place.extend({ name: z.string(), romaji: z.string().nullable() })),
 });

@@ -2,7 +2,7 @@ const light = {
   land: '#F7F8FA',
   /** Lies over the shaded areas, which show faintly through it. */
   sea: 'rgba(210, 227, 240, 0.88)',
-  border: '#D5DAE1',
+  border: 'rgba(100, 116, 139, 0.22)',
   track: 'rgba(100, 116, 139, 0.36)',
   area: 'rgba(29, 97, 231, 0.15)',
   areaEdge: 'rgba(29, 97, 231, 0.5)',
@@ -17,15 +17,15 @@ const light = {
 export type MapColors = typeof light;
 
 const dark: MapColors = {
-  land: '#1A1B20',
-  sea: 'rgba(7, 13, 23, 0.9)',
-  border: '#30333B',
+  land: '#121317',
+  sea: 'rgba(11, 24, 39, 0.92)',
+  border: 'rgba(161, 170, 190, 0.2)',
   track: 'rgba(161, 170, 190, 0.26)',
   area: 'rgba(72, 133, 255, 0.2)',
   areaEdge: 'rgba(127, 176, 255, 0.55)',
   band: 'rgba(72, 133, 255, 0.13)',
   bandPinEdge: '#7FB0FF',
-  pinEdge: '#DCE8FF',
+  pinEdge: '#A9C7FF',
   stationName: '#B4B8C4',
   schoolName: '#BFD7FF',
   halo: 'rgba(16, 18, 24, 0.9)',
@@ -46,6 +46,8 @@ export const mapSize = {
   name: 11,
   halo: 3,
   track: 0.8,
-  route: 4,
-  routeCasing: 7,
+  nearTrack: 1.8,
+  station: 6,
+  route: 4.5,
+  routeCasing: 8,
 } as const;

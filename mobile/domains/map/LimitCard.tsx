@@ -77,6 +77,8 @@ const useStyles = themedStyles((palette) => ({
     paddingTop: space.md,
     paddingHorizontal: space.md,
     borderRadius: corner.card,
+    borderWidth: 1,
+    borderColor: palette.hairline,
     backgroundColor: palette.raised,
     boxShadow: shadow.floating,
   },

@@ -4,9 +4,8 @@ import type { SearchResults } from '@kayoeru/contract/search';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components';
-import { space } from '@/tokens';
+import { size, space } from '@/tokens';
 import { mapSize } from '@/tokens/map';
-import { useSchoolWord } from '../school/vocabulary';
 import { type Frame, fitted, revealing, zoomed } from './geometry/camera';
 import { toPoint } from './geometry/plane';
 import { useArea, useReach, useRoute } from './hooks';
@@ -29,7 +28,6 @@ interface Props extends Omit<Frame, 'bottom'> {
 /** The map with its buttons, and the sheet of the school that is chosen on it. */
 export function MapExplorer({ station, results, pins, limit, maxTransfers, width, height, top }: Props): ReactNode {
   const t = useMapText();
-  const word = useSchoolWord();
   const surface = useRef<SurfaceHandle>(null);
   const [tappedId, choose] = useState<string>();
   const [sheetHeight, setSheetHeight] = useState(0);
@@ -48,7 +46,9 @@ export function MapExplorer({ station, results, pins, limit, maxTransfers, width
   const revealChosen = useEffectEvent(() => {
     if (!chosen) return;
     const points = [chosen, ...route.flatMap((stroke) => stroke.points)];
-    surface.current?.move((camera) => revealing(points, { ...frame, top: top + mapSize.pin }, camera));
+    // Clear of the buttons, and with room for the pin to stand.
+    const clear = { ...frame, width: width - size.button, top: top + mapSize.pin };
+    surface.current?.move((camera) => revealing(points, clear, camera));
   });
   useEffect(() => revealChosen(), [chosenId, commute.data, sheetHeight]);
 
@@ -70,7 +70,7 @@ export function MapExplorer({ station, results, pins, limit, maxTransfers, width
             }
             onShowAll={() => surface.current?.move(() => fitted([home, ...pins], frame))}
           />
-          {pins.some(({ school }) => school.fictional) && <Badge label={word('fictional')} />}
+          {!chosen && pins.some(({ school }) => school.fictional) && <Badge label={t('fictional')} />}
         </View>
         {chosen && (
           <SchoolSheet

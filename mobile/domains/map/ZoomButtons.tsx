@@ -26,5 +26,11 @@ export function ZoomButtons({ onZoom, onShowAll }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((palette) => ({
-  buttons: { borderRadius: corner.pill, backgroundColor: palette.raised, boxShadow: shadow.floating },
+  buttons: {
+    borderRadius: corner.pill,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.raised,
+    boxShadow: shadow.floating,
+  },
 }));

@@ -1,5 +1,5 @@
 import type { BaseMap, MapPath } from '@kayoeru/contract/map';
-import { round } from 'es-toolkit';
+import { groupBy, round } from 'es-toolkit';
 import simplify from 'simplify-js';
 import type { Db } from '../../core/database';
 import { stretchesOf } from '../commute/network/estimated-trips';
@@ -16,20 +16,29 @@ export async function readBaseMap(db: Db): Promise<BaseMap> {
   const layers = await db.select().from(mapLayers);
   const featuresOf = (wanted: LayerKind): Layer['features'] =>
     layers.find(({ kind }) => kind === wanted)?.features.features ?? [];
-  const pathsIn = (kind: LayerKind): MapPath[] =>
-    featuresOf(kind).flatMap(({ geometry }) => pathsOf(geometry).map(thinned));
+  const lines = await readListedLines(db);
 
-  const surveyed = new Set(featuresOf('tracks').map(({ properties }) => String(properties?.line_id)));
-  const sketched = (await readListedLines(db))
-    .filter(({ id }) => !surveyed.has(id))
-    .flatMap(({ stops }) => stretchesOf(stops))
-    .map((stretch) => thinned(stretch.map(({ lng, lat }) => [lng, lat])));
-
+  const surveyed = featuresOf('tracks').map(({ properties, geometry }) => ({
+    line: lines.find(({ id }) => id === String(properties?.line_id)),
+    paths: pathsOf(geometry),
+  }));
+  const sketched = lines
+    .filter((line) => !surveyed.some((track) => track.line === line))
+    .map((line) => ({
+      line,
+      paths: stretchesOf(line.stops).map((stretch) => stretch.map(({ lng, lat }): Position => [lng, lat])),
+    }));
+  const byColor = groupBy([...surveyed, ...sketched], ({ line }) => line?.color ?? '');
   const stations = (await readStations(db)).sort((a, b) => b.lines.length - a.lines.length);
 
   return {
-    land: pathsIn('land').filter((ring) => ring.length > 3),
-    tracks: [...pathsIn('tracks'), ...sketched].filter((path) => path.length > 1),
+    land: featuresOf('land')
+      .flatMap(({ geometry }) => pathsOf(geometry).map(thinned))
+      .filter((ring) => ring.length > 3),
+    tracks: Object.entries(byColor).map(([color, tracks]) => ({
+      color: color || null,
+      paths: tracks.flatMap(({ paths }) => paths.map(thinned)).filter((path) => path.length > 1),
+    })),
     stations: stations.map(({ name, romaji, lat, lng }) => ({ name, romaji, lat, lng })),
   };
 }

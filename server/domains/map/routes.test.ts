@@ -12,7 +12,7 @@ beforeAll(async () => {
   server = await startTestServer();
   for (const station of STATIONS.slice(0, 3)) await addStation(server.db, station);
   for (const id of ['AB', 'BC']) {
-    await server.db.insert(lines).values({ id, name: id });
+    await server.db.insert(lines).values({ id, name: id, color: '#DA0442' });
     await server.db
       .insert(lineStops)
       .values(id.split('').map((stationId, position) => ({ lineId: id, position, stationId })));
@@ -27,6 +27,7 @@ const layer = (type: string, coordinates: unknown, properties = {}) =>
     features: [{ type: 'Feature', properties, geometry: { type, coordinates } }],
   });
 const baseMap = async () => (await parent.get('/map')).body;
+const inRed = (...paths: number[][][]) => [{ color: '#DA0442', paths }];
 
 test('a line is drawn through its stations until it has a track, which is simplified', async () => {
   const fromBToC = [
@@ -35,13 +36,13 @@ test('a line is drawn through its stations until it has a track, which is simpli
   ];
   await expect.poll(baseMap).toMatchObject({
     land: [],
-    tracks: [
+    tracks: inRed(
       [
         [139.6, 35.5],
         [139.6, 35.536],
       ],
       fromBToC,
-    ],
+    ),
     stations: [{ name: 'B' }, { name: 'A' }, { name: 'C' }],
   });
 
@@ -53,13 +54,13 @@ test('a line is drawn through its stations until it has a track, which is simpli
   expect(await saveMapLayer(server.db, 'tracks', track)).toBe('added');
   expect(await saveMapLayer(server.db, 'tracks', `\ufeff${track}`)).toBe('unchanged');
   await expect.poll(baseMap).toMatchObject({
-    tracks: [
+    tracks: inRed(
       [
         [139.5, 35.5],
         [139.6, 35.5],
       ],
       fromBToC,
-    ],
+    ),
   });
 });
 

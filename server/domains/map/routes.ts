@@ -10,9 +10,18 @@ import { readBaseMap } from './base-map';
 import { mapLayers } from './model';
 
 export async function mapRoutes(api: Api, context: Context, commutes: CommuteService): Promise<void> {
-  const baseMap = await liveView(context, [mapLayers, stations, lines, lineStops], () => readBaseMap(context.db));
+  const view = await liveView(context, [mapLayers, stations, lines, lineStops], () => readBaseMap(context.db));
 
-  api.get('/map', { schema: { summary: 'Land, tracks and stations to draw', response: { 200: BaseMap } } }, baseMap);
+  api.get(
+    '/map',
+    { schema: { summary: 'Land, tracks and stations to draw', response: { 200: BaseMap } } },
+    // Checking its tens of thousands of points against the schema would hold up other requests.
+    async (_, reply) =>
+      reply
+        .type('application/json')
+        .serializer(JSON.stringify)
+        .send(await view()),
+  );
 
   api.get(
     '/map/reach',

@@ -6,7 +6,9 @@ import { linePath, ringsPath } from './svg-path';
 export interface Ground {
   /** An SVG path that is filled by the even-odd rule. */
   sea: string;
-  tracks: string;
+  tracks: { color: string | null; path: string }[];
+  /** A line of no length at each station, which a round cap makes a dot. */
+  stationDots: string;
   stations: (Point & Pick<BaseMap['stations'][number], 'name' | 'romaji'>)[];
 }
 
@@ -21,7 +23,11 @@ export function toGround({ land, tracks, stations }: BaseMap): Ground {
   const projected = (path: MapPath): Point[] => path.map(([lng, lat]) => toPoint({ lat, lng }));
   return {
     sea: land.length > 0 ? ringsPath([AROUND_JAPAN, ...land].map(projected)) : '',
-    tracks: tracks.map((track) => linePath(projected(track))).join(''),
+    tracks: tracks.map(({ color, paths }) => ({ color, path: paths.map(projected).map(linePath).join('') })),
+    stationDots: stations
+      .map(toPoint)
+      .map((point) => linePath([point, point]))
+      .join(''),
     stations: stations.map(({ name, romaji, ...place }) => ({ name, romaji, ...toPoint(place) })),
   };
 }

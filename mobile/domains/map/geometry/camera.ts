@@ -16,6 +16,9 @@ export interface Frame extends Size {
   bottom: number;
 }
 
+/** From this scale on the map shows detail: lines in their colours, stations, and the names of schools. */
+export const DETAIL_SCALE = 1 / 60;
+
 /** From all six prefectures on a phone, to a few streets. */
 const FARTHEST_SCALE = 1 / 800;
 const CLOSEST_SCALE = 1 / 6;

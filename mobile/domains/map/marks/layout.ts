@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit/array';
 import { mapSize } from '@/tokens/map';
 import { briefName } from '../../school/identity';
-import type { Camera, Size } from '../geometry/camera';
+import { type Camera, DETAIL_SCALE, type Size } from '../geometry/camera';
 import type { Point } from '../geometry/plane';
 import type { Scene } from '../scene';
 import { type Box, type Marks, type NameMark, type PinMark, labelSize, nameSize, overlaps, square } from './mark';
@@ -12,11 +12,9 @@ interface StationName extends Point {
 
 /** Clear space in points: around anything, and between two of a kind, so that the shaded areas show. */
 const GAP = { any: 1, labels: 11, bandLabels: 24, nearLabels: 3, stations: 26 };
-/** From this scale on, schools are named. */
-const NAMING_SCALE = 1 / 70;
 /** From this scale on, labels crowd together and may step aside, as two schools on one campus need. */
 const NEAR_SCALE = 1 / 25;
-/** The stations that people find their way by. They are named before any pin is labelled. */
+/** The stations that people find their way by. From afar they are named before any pin is labelled. */
 const LANDMARKS = 8;
 /** How many stations are worth naming at a scale of one point to 100 m. */
 const STATIONS_AT_100_METRES = 120;
@@ -24,6 +22,8 @@ const STATIONS_AT_100_METRES = 120;
 /** Gives as many pins as fit a label and then a name, none overlapping another. The rest are dots. */
 export function layOutMarks(scene: Scene, camera: Camera, view: Size, stations: readonly StationName[] = []): Marks {
   const { scale } = camera;
+  const isDetailed = scale >= DETAIL_SCALE;
+  const landmarks = isDetailed ? 0 : LANDMARKS;
   const at = ({ x, y }: Point, { width, height }: Size): Box => ({ x: x * scale, y: y * scale, width, height });
   const shown = at(camera, view);
   const isShown = (box: Box): boolean => overlaps(box, shown);
@@ -43,12 +43,12 @@ export function layOutMarks(scene: Scene, camera: Camera, view: Size, stations: 
 
   const [favorites, rest] = partition(otherDots, ({ pin }) => pin.isFavorite);
   const labelled = favorites.map((dot) => labelPin(board, dot, scale));
-  for (const station of stations.slice(0, LANDMARKS)) nameStation(board, nameOf(station), { mayCoverDots: true });
+  for (const station of stations.slice(0, landmarks)) nameStation(board, nameOf(station), { mayCoverDots: true });
   const pins = [...labelled, ...rest.map((dot) => labelPin(board, dot, scale)), ...chosen].filter(isShown);
 
-  const toName = pins.filter(({ look, pin }) => look === 'label' && (scale >= NAMING_SCALE || pin.isFavorite));
+  const toName = pins.filter(({ look, pin }) => look === 'label' && (isDetailed || pin.isFavorite));
   const schoolNames = toName.flatMap((label) => nameSchool(board, label) ?? []);
-  for (const station of stations.slice(LANDMARKS, STATIONS_AT_100_METRES * (scale * 100) ** 2)) {
+  for (const station of stations.slice(landmarks, STATIONS_AT_100_METRES * (scale * 100) ** 2)) {
     if (isShown(at(station, square(0)))) nameStation(board, nameOf(station), { mayCoverDots: false });
   }
   return { home, pins, names: [...board.stations.filter(isShown), ...schoolNames] };
@@ -73,7 +73,7 @@ function labelPin(board: Board, dot: PinMark, scale: number): PinMark {
   const isNear = scale >= NEAR_SCALE;
   const gapAfar = dot.pin.isInBand ? GAP.bandLabels : GAP.labels;
   const gap = isNear || dot.pin.isFavorite ? GAP.nearLabels : gapAfar;
-  const places = (isNear ? stacked(wanted) : [wanted]).filter((box) => isClear(box, board.labels, gap));
+  const places = stacked(wanted, isNear ? [0, -1.2, 1.2] : [0]).filter((box) => isClear(box, board.labels, gap));
   const label = claim(board, places);
   if (label) board.labels.push(label);
   return label ?? dot;
@@ -81,7 +81,7 @@ function labelPin(board: Board, dot: PinMark, scale: number): PinMark {
 
 function nameStation(board: Board, wanted: NameMark, { mayCoverDots }: { mayCoverDots: boolean }): void {
   if (!isClear(wanted, board.stations, GAP.stations)) return;
-  const places = stacked(wanted).filter((box) => isClear(box, board.dots));
+  const places = stacked(wanted, [-0.75, 0.75]).filter((box) => isClear(box, board.dots));
   const name = claim(board, mayCoverDots ? [...places, wanted] : places);
   if (name) board.stations.push(name);
 }
@@ -89,13 +89,16 @@ function nameStation(board: Board, wanted: NameMark, { mayCoverDots }: { mayCove
 function nameSchool(board: Board, { x, y, height, pin }: PinMark): NameMark | undefined {
   const text = briefName(pin.school);
   const name: NameMark = { x, y, ...nameSize(text), key: pin.school.id, text, of: 'school', place: pin };
-  const below = { ...name, y: y + (height + name.height) / 2 + GAP.any + 0.5 };
-  return isClear(below, board.dots) ? claim(board, [below]) : undefined;
+  const clear = ((height + name.height) / 2 + GAP.any + 0.5) / name.height;
+  return claim(
+    board,
+    stacked(name, [clear, -clear]).filter((box) => isClear(box, board.dots)),
+  );
 }
 
-/** In its own place, then just above it, then just below. */
-function stacked<Mark extends Box>(mark: Mark): Mark[] {
-  return [0, -1, 1].map((step) => ({ ...mark, y: mark.y + step * 1.2 * mark.height }));
+/** Copies of a mark, each moved down by so many of its own heights. */
+function stacked<Mark extends Box>(mark: Mark, steps: readonly number[]): Mark[] {
+  return steps.map((step) => ({ ...mark, y: mark.y + step * mark.height }));
 }
 
 /** Small boxes along a line, too close together for a label to lie between them. */
