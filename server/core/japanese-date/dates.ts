@@ -10,19 +10,20 @@ export interface DateMention extends Span {
   endsRange: boolean;
 }
 
+const ENGLISH_MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const ENGLISH_WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 const ENGLISH_WEEKDAY = String.raw`(?:${ENGLISH_WEEKDAYS.join('|')})(?:[a-z]{0,3}day|r?s?)\b\.?`;
 const WEEKDAY = [
   String.raw` ?[(\[【〔<〈] ?(?:[祝休]日?[・,、/ ]?)?(?<bracketed>[${WEEKDAYS}]|${ENGLISH_WEEKDAY})(?:曜日?)?(?:[・,、/ ][^\d)\]】〕>〉]{0,7}|[祝休]日?)?[)\]】〕>〉]`,
   String.raw` ?\((?:祝|休|振休)日?\)`,
-  String.raw`[ .]?(?<bare>[${WEEKDAYS}](?:曜日?|・?祝|(?![\p{Script=Han}ぁ-んァ-ヶ]))|${ENGLISH_WEEKDAY})`,
+  String.raw`(?:[ .]| / )?(?<bare>[${WEEKDAYS}](?:曜日?|・?祝|(?![\p{Script=Han}ぁ-んァ-ヶ]))|${ENGLISH_WEEKDAY})`,
 ].join('|');
 
 const YEAR = String.raw`(?:(?<western>(?:19|20)\d\d)|(?<era>令和|平成|[RH]) ?(?<eraYear>元|\d\d?)|(?<short>[23]\d)(?=[./]\d\d?[./]\d|年))`;
 const ASIDE = String.raw`(?: ?\((?:令和|平成|[RH]|20)[^)]{1,6}\))?`;
 const FULL_DATE = new RegExp(
   String.raw`(?<!\d[.:]?)(?:${YEAR}${ASIDE} ?(?<afterYear>[年./ -])${ASIDE} ?)?` +
-    String.raw`(?<month>\d\d?) ?(?<mark>[月./-]) ?(?<date>\d\d?)(?!\d|:\d)(?<unit> ?日)?(?<weekday>${WEEKDAY})?`,
+    String.raw`(?:(?<month>\d\d?) ?(?<mark>[月./ -])|\b(?<monthName>${ENGLISH_MONTHS.join('|')})[a-z]{0,6}\.?) ?(?<date>\d\d?)(?!\d|:\d)(?<unit> ?日)?(?<weekday>${WEEKDAY})?`,
   'giu',
 );
 const CLOCK = String.raw`\d\d?(?::\d\d|時(?:\d\d?分|半)?)`;
@@ -52,7 +53,7 @@ export function findDates(text: string, setting: DateSetting): DateMention[] {
     const parts: Parts = match.groups ?? {};
     const span = { start: match.index, end: FULL_DATE.lastIndex };
     if (!isDate(parts, text, span)) continue;
-    let last = add({ year: yearOf(parts), month: Number(parts.month), ...dateOf(parts) }, span.start, span.end);
+    let last = add({ year: yearOf(parts), month: monthOf(parts), ...dateOf(parts) }, span.start, span.end);
     for (let later = laterDate(text, last); later; later = laterDate(text, last)) {
       last = add(later.written, later.start, later.end);
     }
@@ -63,12 +64,14 @@ export function findDates(text: string, setting: DateSetting): DateMention[] {
 
 /** Tells a date from a fraction, a decimal, a telephone number or part of an address. */
 function isDate(parts: Parts, text: string, { start, end }: Span): boolean {
-  const [month, date] = [Number(parts.month), Number(parts.date)];
+  const [month, date] = [monthOf(parts), Number(parts.date)];
   if (month < 1 || month > 12 || date < 1 || date > 31) return false;
   const before = text.slice(Math.max(0, start - 2), start);
   const after = text.slice(end, end + 60);
   if (parts.mark === '月') return Boolean(parts.unit ?? parts.weekday) || LIST_GOES_ON.test(after) || after === '';
-  if (parts.weekday) return true;
+  // Designs set the figures of a date apart with no mark: 2027 06 12 Sat.
+  if (parts.mark === ' ') return start === 0 && !parts.unit && Boolean(parts.weekday ?? parts.afterYear);
+  if (parts.weekday ?? parts.monthName) return true;
   if (/[a-z][/=_-]?$/i.test(before) && !/^(?: |$)/.test(after)) return false;
   if (parts.afterYear) return !/^[/-]\w/.test(after) || /^-20\d\d/.test(after);
   if (parts.mark !== '/' || COUNTED_THING.test(after) || /^\/\d/.test(after) || /\d\/$/.test(before)) return false;
@@ -102,6 +105,10 @@ function yearOf({ western, era, eraYear, short }: Parts): number | undefined {
   if (era && eraYear) return yearOfEra(era, eraYear);
   if (short) return 2000 + Number(short);
   return western ? Number(western) : undefined;
+}
+
+function monthOf({ month, monthName }: Parts): number {
+  return monthName ? ENGLISH_MONTHS.indexOf(monthName.toLowerCase()) + 1 : Number(month);
 }
 
 function dateOf(parts: Parts): Pick<WrittenDate, 'date' | 'weekday'> {

@@ -4,7 +4,7 @@ import { toPlainText } from '../../core/japanese-date/plain-text';
 import { daysBetween } from '../../core/japanese-date/year';
 import { NEWS_HEADING } from '../page/posts';
 import { type Link, type Reading, resolveLink } from '../page/reading';
-import { isForApplicants } from '../page/wording/audience';
+import { isForOthers, publicOf } from '../page/wording/audience';
 import { namesEvent } from '../page/wording/names';
 import { addressKey, siteOf } from './address';
 import type { Lead, PageKind } from './model';
@@ -94,8 +94,8 @@ function juniorSite({ url, reading }: ReadPage, targets: Target[], schoolName: s
 }
 
 function isForHighSchool({ text, path }: Target): boolean {
-  const fits = isForApplicants(text);
-  return fits === false || (fits === undefined && SENIOR_PATH.test(path) && !JUNIOR_PATH.test(path));
+  const meantFor = publicOf(text);
+  return isForOthers(meantFor) || (!meantFor && SENIOR_PATH.test(path) && !JUNIOR_PATH.test(path));
 }
 
 /** Links on the page's own site, those in its own folder or marked as the junior high's first. */
@@ -175,7 +175,7 @@ function recentPosts({ url, reading }: ReadPage, today: Day): { url: string }[] 
         post.url !== url &&
         siteOf(post.url) === siteOf(url) &&
         !NOT_A_PAGE.test(post.url) &&
-        isForApplicants(post.title) !== false,
+        !isForOthers(publicOf(post.title)),
     )
     .sort((a, b) => Number(b.isAboutEvents) - Number(a.isAboutEvents));
 }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { Day } from '@kayoeru/contract/time';
+import { type Day, hasTime } from '@kayoeru/contract/time';
 import { pick } from 'es-toolkit';
 import { EVENT_FIELDS, type EventValues, type FoundEvent } from '../page/reading';
-import { isUnknown } from '../page/same-event';
+import { areTitlesAlike, isUnknown } from '../page/same-event';
 import { additionsTo, applyChanges, changesSince } from './event-changes';
 import { type Description, dayOfEvent, isSameRound, matchEvents } from './event-matching';
 import type { Sighting, SitePage } from './model';
@@ -23,7 +23,9 @@ type Page = Pick<SitePage, 'schoolId' | 'url' | 'kind'>;
 /** Enters a page's events in a school's ledger. An event that the page no longer lists stays as it is. */
 export function enterEvents(ledger: LedgerEntry[], page: Page, events: readonly FoundEvent[], today: Day): void {
   const listed = ledger.flatMap((entry) => sightingOn(page, entry) ?? []).filter(({ isListed }) => isListed);
-  const found = events.map((event) => listed.find(({ said }) => isLastYears(event, said))?.said ?? event);
+  const found = events.flatMap(
+    (event) => listed.find(({ said }) => isLastYears(event, said))?.said ?? forEachSlot(event, ledger),
+  );
   const matches = matchEvents(
     found,
     ledger.flatMap((entry) => descriptionsOf(entry, page)),
@@ -50,6 +52,20 @@ function isLastYears(found: FoundEvent, said: EventValues): boolean {
     found.startsAt.slice(4) === said.startsAt.slice(4) &&
     found.title === said.title
   );
+}
+
+/** A day that is called off or moved, with no time given, takes all its slots along. */
+function forEachSlot(event: FoundEvent, ledger: LedgerEntry[]): FoundEvent[] {
+  if (hasTime(event.startsAt) || (event.capacityStatus !== 'cancelled_event' && !event.movedFrom)) return [event];
+  const slots = ledger.filter(
+    ({ values }) =>
+      [event.startsAt, event.movedFrom].includes(dayOfEvent(values)) && areTitlesAlike(values.title, event.title),
+  );
+  if (slots.length < 2) return [event];
+  return slots.map(({ values }) => ({
+    ...event,
+    startsAt: values.startsAt.replace(dayOfEvent(values), event.startsAt),
+  }));
 }
 
 function descriptionsOf(entry: LedgerEntry, page: Page): Description<LedgerEntry>[] {

@@ -18,6 +18,7 @@ interface Stamp {
   day: Day;
   /** The line without the date. */
   rest: Line;
+  hasYear: boolean;
   isAmongNews: boolean;
 }
 
@@ -31,8 +32,7 @@ const MAY_HOLD_STAMP = /\d ?[月./-] ?\d/;
 
 /** Takes a page's dated posts out of its outline, and gives them and what is left. */
 export function splitOffPosts(outline: Block[], setting: PageSetting): { posts: Post[]; rest: Block[] } {
-  const stamps = new Map<Block, Stamp[]>();
-  findStamps(outline, false, setting.seenOn, stamps);
+  const stamps = stampsOf(outline, setting.seenOn);
   const posts: Post[] = [];
 
   function sift(blocks: Block[]): Block[] {
@@ -51,6 +51,15 @@ export function splitOffPosts(outline: Block[], setting: PageSetting): { posts: 
   // A date that stands alone is the page's own stamp, and no event's.
   const lone = new Set((stamps.get(outline) ?? []).filter((stamp) => stamp.rest.text === '').map(({ line }) => line));
   return { posts, rest: lone.size > posts.length ? replaceLines(rest, (line) => (lone.has(line) ? [] : line)) : rest };
+}
+
+/** The stamps within each block. Where news is stamped with years, a date without one is part of a headline. */
+function stampsOf(outline: Block[], seenOn: Day): Map<Block, Stamp[]> {
+  const all = new Map<Block, Stamp[]>();
+  findStamps(outline, false, seenOn, all);
+  if (!all.get(outline)?.some(({ hasYear, isAmongNews }) => hasYear && isAmongNews)) return all;
+  const withYears = [...all].map(([block, stamps]) => [block, stamps.filter(({ hasYear }) => hasYear)] as const);
+  return new Map(withYears.filter(([, stamps]) => stamps.length > 0));
 }
 
 function findStamps(blocks: Block[], isInNews: boolean, seenOn: Day, all: Map<Block, Stamp[]>): void {
@@ -89,11 +98,11 @@ function stampOf(line: Line, isAmongNews: boolean, seenOn: Day): Stamp | null {
     return /^(?:更新|掲載)?[)\]】]?$/.test(after) && written.year !== undefined && !/[:は～]$|更新日?$/.test(before);
   });
   if (!date?.day || date.day > seenOn) return null;
-  const isWrittenAsStamp =
-    date.written.year !== undefined && (date.written.weekday === undefined || !text.includes('月'));
+  const hasYear = date.written.year !== undefined;
+  const isWrittenAsStamp = hasYear && (date.written.weekday === undefined || !text.includes('月'));
   if (!isAmongNews && !isWrittenAsStamp) return null;
   const rest = `${text.slice(0, date.start).replace(/(?:(?:投稿|掲載|公開)日:?)? ?[([【]?$/, '')} ${text.slice(date.end).replace(/^(?: \d\d:\d\d)? ?(?:更新|掲載)?[)\]】]?/, '')}`;
-  return { line, day: date.day, isAmongNews, rest: lineOf(asWritten(withoutCategories(rest), line), line) };
+  return { line, day: date.day, hasYear, isAmongNews, rest: lineOf(asWritten(withoutCategories(rest), line), line) };
 }
 
 function withoutCategories(text: string): string {
@@ -170,7 +179,8 @@ function toPost(item: Block[], stamp: Stamp, setting: PageSetting): Post | null 
   const link =
     maxBy([...title.links], ({ text }) => text.length) ??
     lines.find(({ text }) => /^(?:続き|詳|.*more)/i.test(text))?.links[0];
-  if (!link && !stamp.isAmongNews) return null;
+  // A standing page may bear the day on which it was first put up, years ago.
+  if (!stamp.isAmongNews && (!link || lines.some(({ rank }) => rank === 0))) return null;
   const url = (link && resolveLink(link.href, setting.url)) ?? setting.url ?? '';
   const heading = { ...title, links: [], rank: 1 };
   return {

@@ -52,9 +52,11 @@ const UNRELATED_WORD =
 const UNRELATED_BEFORE = new RegExp(`(?:${UNRELATED_WORD}|試験日?|入試日)[^、 ]{0,4} ?$`);
 const UNRELATED_AFTER = new RegExp(`^[^、 (]{0,8}[ (]?(?:${UNRELATED_WORD})`);
 const FORMER_AFTER = /^ ?(?:から|より)の?(?:日程)?(?:変更|延期)/;
-const BOOKING_BEFORE = new RegExp(
-  `(?<!要|要事前|完全)(?:${BOOKING_WORD}|${DEADLINE_WORD})(?!.{0,3}(?:制|不要|中|終了し|なし|が必要|可))(?<rest>(?:(?!${BOOKING_WORD}).){0,30})$`,
+// 要予約, 受付中 and ご予約の方 say nothing of when to book.
+const ACT_OF_BOOKING = new RegExp(
+  `(?<!要|要事前|完全)(?:${BOOKING_WORD}|${DEADLINE_WORD})(?!.{0,3}(?:制|不要|中|終了し|なし|が必要|可|済|の方[^法]|いただいた|された))`,
 );
+const BOOKING_BEFORE = new RegExp(`${ACT_OF_BOOKING.source}(?<rest>(?:(?!${BOOKING_WORD}).){0,30})$`);
 const OPENS_AFTER = new RegExp(
   `^(?: ?(?:から|より|に|まで)[^。]{0,24}?| ?～? ?\\(?(?:web|[おご])?)${BOOKING_WORD}[をが]?(?:開始|スタート|始|受け?付け(?!て)|受付(?![中終])|承|(?:いた)?します|ます|ください|いただけ)|^ ?(?:から|より) ?(?:web)?${BOOKING_WORD}+\\)?$`,
   'i',
@@ -89,7 +91,6 @@ function meaningOf(
     (hasNext && /(?:開始|締切|期限)[日は: ]{0,3}$/.test(after)) ||
     /開始[は: ]{0,2}(?:[\d約]|午[前後]|開催)|受付開始.*\d[:時]/.test(after);
   if (!labelsNext && OPENS_AFTER.test(after)) return booking;
-  if (!labelsNext && CLOSES_AFTER.test(after) && new RegExp(`${BOOKING_WORD}|${DEADLINE_WORD}`).test(text))
-    return 'closes';
+  if (!labelsNext && CLOSES_AFTER.test(after) && ACT_OF_BOOKING.test(text)) return 'closes';
   return field === 'note' || field === 'content' || field === 'seats' ? 'unrelated' : 'held';
 }

@@ -1,7 +1,8 @@
 import { findSchoolYear } from '../../../core/japanese-date/year';
 import { type Block, type Line, STYLED_RANK, isLine } from '../outline';
-import { BOOKING_WORD, type Field, fieldOfLabel, splitAtLabels } from '../wording/labels';
-import { type Fact, NAME_RANK, ROUND_RANK, detailsOf, factsOf, groupOf, isDated } from './facts';
+import { type Field, fieldOfLabel, splitAtLabels } from '../wording/labels';
+import { IS_BOOKING, WEB_ADDRESS, findBookingLink } from './booking-link';
+import { type Details, type Fact, NAME_RANK, ROUND_RANK, detailsOf, factsOf, groupOf, isDated, rankOf } from './facts';
 import { type SentenceSetting, readSentence } from './sentence';
 import { bindToSlots } from './slots';
 
@@ -16,6 +17,7 @@ export function readBlocks(blocks: readonly Block[], outer: Field | undefined, s
     }
     const field = ofNext ?? ofSection ?? outer;
     ofNext = label;
+    if (label && isLine(block)) closeSubsections(facts, block.rank);
     if (label) continue;
     const read = isLine(block) ? readLine(block, field, setting) : enclose(readBlocks(block, field, setting));
     for (const fact of read) append(facts, fact);
@@ -27,6 +29,14 @@ function labelOf({ text, links, role, rank }: Line): Field | undefined {
   return links.length > 0 && role !== 'term' && IS_BOOKING.test(text) && !/開始|期間|締/.test(text)
     ? undefined
     : fieldOfLabel(text, role === 'term' || rank !== undefined);
+}
+
+/** A heading such as 申込方法 belongs to the event before it, but not to that event's last subsection. */
+function closeSubsections(facts: Fact[], rank: number | undefined): void {
+  if (rank === undefined || rank >= STYLED_RANK) return;
+  const last = facts.slice(-50).findLast((fact) => fact.kind === 'heading' && fact.rank < STYLED_RANK);
+  if (last && rankOf(last) > rank)
+    facts.push({ kind: 'heading', rank, name: undefined, footing: 'shown', details: {} });
 }
 
 /** Adds a fact, and joins a bare 第2回 to the name that follows it. */
@@ -55,13 +65,12 @@ function enclose(facts: Fact[]): Fact[] {
 }
 
 const SENTENCE_END = /(?<=。(?!\))|(?:変更し|延期し|中止し|とし|となり|ますが|ましたが|開催し|実施し|行い)、)/;
-const WEB_ADDRESS = /https?:\/\/[!-'*-~]+/g;
 const LONGEST_SENTENCE = 600;
 
 function readLine(line: Line, field: Field | undefined, setting: SentenceSetting): Fact[] {
   if (line.text.includes('年度')) setting.schoolYear = findSchoolYear(line.text) ?? setting.schoolYear;
   const hasAddress = line.text.includes('://');
-  const sentences = (hasAddress ? line.text.replace(WEB_ADDRESS, '') : line.text).split(SENTENCE_END);
+  const sentences = withMonth(hasAddress ? line.text.replace(WEB_ADDRESS, '') : line.text, setting).split(SENTENCE_END);
   const facts = sentences.flatMap((sentence) => {
     const clauses = splitAtLabels(sentence.trim().slice(0, LONGEST_SENTENCE), field);
     const read = bindToSlots(
@@ -74,10 +83,18 @@ function readLine(line: Line, field: Field | undefined, setting: SentenceSetting
   if (bookingHref) facts.push(...factsOf({ bookingHref }));
 
   if (line.role === 'tag') return facts.map(asTopic);
-  const rank = line.rank ?? (line.role === 'term' ? NAME_RANK : undefined);
+  const rank =
+    line.rank ?? (line.role === 'term' || (field === 'title' && facts.some(isDated)) ? NAME_RANK : undefined);
   const isValue = field !== undefined && field !== 'when' && field !== 'title';
   if (rank !== undefined && !isValue) return asHeading(facts, rank);
   return facts.length > 1 && facts.some(isDated) ? [groupOf(facts)] : facts;
+}
+
+/** In a list by months, a line may begin with its day alone. */
+function withMonth(text: string, setting: SentenceSetting): string {
+  const [, month, day] = /^(?:(?:20\d\d年 ?)?(\d\d?月)|(\d\d?日? ?\([日月火水木金土]))/.exec(text) ?? [];
+  setting.month = month ?? setting.month;
+  return day ? (setting.month ?? '') + text : text;
 }
 
 function asTopic(fact: Fact): Fact {
@@ -90,38 +107,19 @@ function asTopic(fact: Fact): Fact {
 function asHeading(facts: Fact[], rank: number): Fact[] {
   const headings = facts.filter((fact) => fact.kind === 'heading');
   const dates = facts.filter(isDated);
-  const { topic, slots, ...stated } = detailsOf(facts);
+  const { topic, slots, seats, ...details } = detailsOf([
+    ...headings.flatMap((heading) => factsOf(heading.details)),
+    ...facts,
+  ]);
   const name = headings.find((heading) => heading.name)?.name ?? topic;
-  const details = Object.assign(stated, ...headings.map((heading) => heading.details)) as typeof stated;
+
   // Bold type or a bullet also marks what is merely stressed, and most terms name no event.
-  const namesSomething = headings.length > 0 || (name && (rank === STYLED_RANK || name.kind !== 'unknown'));
-  const isOnlyStressed =
-    rank >= STYLED_RANK && !namesSomething && (rank > STYLED_RANK || details.isForApplicants === undefined);
-  if (isOnlyStressed || dates.length > 1) return enclose(facts);
-  return [
-    {
-      kind: 'heading',
-      rank: name || rank < STYLED_RANK || !details.round ? rank : ROUND_RANK,
-      name,
-      footing: 'shown',
-      details,
-    },
-    ...dates,
-    ...(slots ? factsOf({ slots }) : []),
-  ];
-}
+  const namesSomething = rank === STYLED_RANK ? (name ?? details.meantFor) : name && name.kind !== 'unknown';
+  if (dates.length > 1 || (rank >= STYLED_RANK && headings.length === 0 && !namesSomething)) return enclose(facts);
 
-const IS_BOOKING = new RegExp(`${BOOKING_WORD}|参加登録`);
-const BOOKING_ADDRESS = /mirai-compass\.net\/.*event|reserv|booking|yoyaku|forms\.gle|google\.com\/forms/i;
-const OTHER_FORM = /出願|資料|問い?合|メール(?:マガ|で受)|方法|手順|マニュアル|証明書/;
-
-function findBookingLink({ text, written, links }: Line, field: Field | undefined): string | undefined {
-  const isAboutBooking = field === 'booking' || field === 'seats' || (IS_BOOKING.test(text) && !/出願|資料/.test(text));
-  const usable = links.filter(
-    (link) => !OTHER_FORM.test(link.text) && !/^(?:#|mailto:|tel:|javascript:)|\.pdf$/i.test(link.href),
-  );
-  const link =
-    usable.find(({ href }) => BOOKING_ADDRESS.test(href)) ??
-    (isAboutBooking ? (usable.find((each) => IS_BOOKING.test(each.text)) ?? usable[0]) : undefined);
-  return link?.href ?? written.match(WEB_ADDRESS)?.find((address) => isAboutBooking || BOOKING_ADDRESS.test(address));
+  const isBareRound = rank >= STYLED_RANK && !name && details.round;
+  const heading: Fact = { kind: 'heading', rank: isBareRound ? ROUND_RANK : rank, name, footing: 'shown', details };
+  const ofDate: Details = slots ? { slots } : {};
+  if (seats) (dates.length > 0 ? ofDate : heading.details).seats = seats;
+  return [heading, ...dates, ...factsOf(ofDate)];
 }

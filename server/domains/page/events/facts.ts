@@ -1,4 +1,5 @@
 import type { ClockTime, Day } from '@kayoeru/contract/time';
+import { PUBLICS, type Public } from '../wording/audience';
 import type { BookingWords } from '../wording/booking';
 import type { Name } from '../wording/names';
 import type { Seats } from '../wording/seats';
@@ -14,9 +15,8 @@ export interface Details extends BookingWords {
   until?: ClockTime;
   venue?: string;
   audience?: string;
-  bookingHref?: string;
   seats?: Seats;
-  isForApplicants?: boolean;
+  meantFor?: Public;
   /** The text looks back on an event that has been held. */
   isReport?: boolean;
   movedFrom?: Day;
@@ -96,11 +96,12 @@ export function detailsOf(facts: readonly Fact[]): Details {
   let all: Details = {};
   for (const fact of facts) {
     if (fact.kind !== 'details') continue;
-    const { slots, topic, seats } = fact.details;
+    const { slots, topic, seats, meantFor } = fact.details;
     const earlier = all;
     all = Object.assign({}, fact.details, earlier);
     if (slots && earlier.slots) all.slots = [...earlier.slots, ...slots].slice(0, MOST_SLOTS);
     if (topic && topic.kind !== 'unknown' && earlier.topic?.kind === 'unknown') all.topic = topic;
+    if (meantFor) all.meantFor = PUBLICS.find((each) => each === meantFor || each === earlier.meantFor);
     if (seats === 'cancelled_event') all.seats = seats;
   }
   return all;

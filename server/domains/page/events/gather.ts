@@ -1,4 +1,5 @@
 import { pick, sumBy } from 'es-toolkit';
+import { isForOthers } from '../wording/audience';
 import {
   type DaysFact,
   type Details,
@@ -49,7 +50,7 @@ function generalDetails(sections: Section[], dateCount: number): Details {
   const general: Details = {};
   for (const [index, { heading, body }] of sections.entries()) {
     const isNamed = heading?.details.round ?? (heading?.name && heading.name.kind !== 'unknown');
-    if (body.length === 0 || body.some(isDated) || isNamed || heading?.details.isForApplicants === false) continue;
+    if (body.length === 0 || body.some(isDated) || isNamed || isForOthers(heading?.details.meantFor)) continue;
     const firstHeading = body.findIndex(({ kind }) => kind === 'heading');
     const details = detailsOf(firstHeading < 0 ? body : body.slice(0, firstHeading));
     if (index > 0) Object.assign(general, { ...pick(details, GENERAL_DETAILS), ...general });

@@ -1,4 +1,4 @@
-import { asAudience, isForApplicants } from '../wording/audience';
+import { asAudience, publicOf } from '../wording/audience';
 import { BOOKING_WORD } from '../wording/labels';
 import { type Name, ROUND, namesEvent, readName } from '../wording/names';
 import { readSeats } from '../wording/seats';
@@ -9,7 +9,7 @@ const BRACKETS = /^[(【[<〈《※/、・■□◆◇●★☆-]+|[)】\]>〉�
 const WHOLE_ROUND = new RegExp(`^${ROUND.source}$`);
 const PART = /^(?:(?:午前|午後|夜間?|夕方|朝|昼)の[部回]|第?[1-9一二三]部)$/;
 const VENUE =
-  /^(?:於|@|本校(?!の|へ|生))|(?:ホール|講堂|体育館|会館|記念館|アリーナ|フォーラム|センター|プラザ|ホテル|チャペル|礼拝堂|校舎|グラウンド|視聴覚室)(?:\d+[階F])?$|^(?:オンライン|zoom)$/i;
+  /^(?:於|@|本校(?!の|へ|生))|(?:ホール|講堂|体育館|会館|記念館|アリーナ|フォーラム|センター|プラザ|ホテル|チャペル|礼拝堂|校舎|グラウンド|視聴覚室|図書館|キャンパス|会場|\d[階F])$|^(?:オンライン|zoom)$/i;
 const ASIDE = new RegExp(
   `^(?:[要]?(?:事前|完全|web)?[おご]?${BOOKING_WORD}(?:制|不要|必要|前|する)?|(?:定員|先着|各回?).*|new|終了(?:しました)?|予定|準備中|一般公開|詳細|pdf.*|午前|午後|[①-⑳]|\\d回目|\\d+[名組]|開[始会演]|から|より|まで|[～/・、,→⇒-]*)$|場合|次第|[雨荒]天`,
   'i',
@@ -22,9 +22,9 @@ export function readPhrase(phrase: string): { name: Name | undefined; details: D
   const details: Details = {};
   if (!/\p{L}/u.test(phrase)) return { name: undefined, details };
   const seats = readSeats(phrase);
-  const fits = isForApplicants(phrase);
+  const meantFor = publicOf(phrase);
   if (seats) details.seats = seats;
-  if (fits !== undefined) details.isForApplicants = fits;
+  if (meantFor) details.meantFor = meantFor;
 
   const rest = phrase
     .replace(WORD, (word) => (takeWord(word, details) ? '' : word))

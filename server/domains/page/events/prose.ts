@@ -1,4 +1,4 @@
-import { findAudience, isForApplicants } from '../wording/audience';
+import { findAudience, publicOf } from '../wording/audience';
 import type { Clause } from '../wording/labels';
 import { ROUND, findNames } from '../wording/names';
 import { readSeats } from '../wording/seats';
@@ -73,10 +73,11 @@ function readDetails(text: string, isAboutEvent: boolean): Details {
   const seats = readSeats(text);
   const audience = /対象|限定|向け/.test(text) ? findAudience(text) : undefined;
   const [, statedVenue, passingVenue] = (/会場|場所|開催|実施|行い/.test(text) && VENUE_IN_PROSE.exec(text)) || [];
-  const fits = isAboutEvent || /公開/.test(text) ? isForApplicants(text) : undefined;
-  if (seats) details.seats = seats;
+  const meantFor = isAboutEvent || /公開/.test(text) ? publicOf(text) : undefined;
+  // What goes ahead is not called off with the rest of its post.
+  if (seats ?? /予定(?:どおり|通り)|次回|代わり|代替/.test(text)) details.seats = seats;
   if (audience) details.audience = audience;
   if (statedVenue ?? passingVenue) details.venue = statedVenue ?? passingVenue;
-  if (fits !== undefined) details.isForApplicants = fits;
+  if (meantFor) details.meantFor = meantFor;
   return details;
 }

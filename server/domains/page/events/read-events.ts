@@ -7,6 +7,7 @@ import { eventTypeOf } from '../event-type';
 import type { Block } from '../outline';
 import { type EventReading, type FoundEvent, type PageSetting, UnreadablePage, resolveLink } from '../reading';
 import { titleKey } from '../same-event';
+import { isForOthers } from '../wording/audience';
 import { readBlocks } from './fact-tree';
 import type { DaysFact, Details, Slot } from './facts';
 import { type Gathered, gather } from './gather';
@@ -31,7 +32,7 @@ export function readEvents(outline: Block[], setting: PageSetting): EventReading
   for (const { date, scope } of found.entries) {
     const { details } = scope;
     const title = titleIn(scope);
-    if (details.isForApplicants === false) continue;
+    if (isForOthers(details.meantFor)) continue;
     if (!title && date.isLabelled && scope.listsEvents) doubts.add(`No event is named for "${date.text}".`);
     if (!title) continue;
     const slots = details.slots ? separateSlots(details.slots) : [undefined];
@@ -61,7 +62,7 @@ function applyRemarks({ entries, remarks }: Gathered, doubts: Set<string>): void
     const title = titleIn(remark);
     if (!title) continue;
     const named = byTitle[`:${titleKey(title)}`] ?? [];
-    const { seats, isForApplicants: _fits, slots: _slots, topic: _topic, ...general } = remark.details;
+    const { seats, meantFor: _meantFor, slots: _slots, topic: _topic, ...general } = remark.details;
     for (const { scope } of named) scope.details = { ...general, ...scope.details };
     if (seats && named[0] && named.length === 1 && (seats === 'cancelled_event' || !named[0].scope.details.seats)) {
       named[0].scope.details.seats = seats;

@@ -1,4 +1,4 @@
-import { ROUND, isBroadName } from '../wording/names';
+import { ROUND, isBroadName, namesEvent } from '../wording/names';
 import type { Details, HeadingFact } from './facts';
 
 /** What holds for every date in one part of a page. */
@@ -9,6 +9,10 @@ export interface Scope {
   caption?: string;
   /** This part of the page lists events, so a name need not say that it is one. */
   listsEvents: boolean;
+  /** This part is about something else, such as the school's own calendar, so a name must say it. */
+  isUnrelated?: boolean;
+  /** The name for an entry that has none, under a heading such as 説明会・イベント. */
+  lastResort?: string;
 }
 
 interface Title {
@@ -20,7 +24,10 @@ interface Title {
 }
 
 export function withDetails(scope: Scope, details: Details): Scope {
-  return { ...scope, details: { ...scope.details, ...details } };
+  const all = { ...scope.details, ...details };
+  // A talk for cram schools stays one, however much it says of applicants.
+  if (scope.title && scope.details.meantFor === 'other-people') all.meantFor = 'other-people';
+  return { ...scope, details: all };
 }
 
 export function shared(scope: Scope): Scope {
@@ -30,19 +37,19 @@ export function shared(scope: Scope): Scope {
 /** The scope under a heading. */
 export function enter(outer: Scope, { name, rank, details }: HeadingFact): Scope {
   const scope = withDetails(outer, details);
-  // A school's name says 中学 too, so only an audience brings an event back from a part that is for others.
-  if (outer.details.isForApplicants === false && name?.kind !== 'event' && rank > 2)
-    scope.details.isForApplicants = false;
+
   switch (name?.kind) {
     case undefined:
       return scope;
     case 'unknown':
       return { ...scope, caption: name.text };
     case 'listing':
+      return { details: scope.details, listsEvents: true, lastResort: namesEvent(name.text) ? name.text : undefined };
     case 'unrelated':
-      return { details: scope.details, listsEvents: name.kind === 'listing' };
+      return { details: scope.details, listsEvents: false, isUnrelated: true };
     case 'event':
     case 'activity': {
+      if (outer.isUnrelated && !namesEvent(name.text)) return scope;
       // A report may go on to announce the next round.
       const text = details.isReport ? name.text.replace(ROUND, '').trim() : name.text;
       const isBroad = isBroadName(text) || (rank <= 1 && !ROUND.test(text));
@@ -57,18 +64,25 @@ export function enter(outer: Scope, { name, rank, details }: HeadingFact): Scope
 /** The name of an event in a scope, or undefined where nothing says that a date there is an event's. */
 export function titleIn(scope: Scope): string | undefined {
   const { round } = scope.details;
-  const name = nameIn(scope);
+  const name = scope.title ? nameUnder(scope.title, scope) : nameWithoutTitle(scope);
   return name && round && !ROUND.test(name) ? `${round} ${name}` : name;
 }
 
-function nameIn({ title, caption, listsEvents, details }: Scope): string | undefined {
+/** An entry's own words replace a title that stands over several, the more readily the broader that title is. */
+function nameUnder(title: Title, { caption, details: { topic, round } }: Scope): string | undefined {
+  if (!title.isShared) return title.text;
+  if (title.isBroad && caption) return caption;
+  const isList = topic && (isBroadName(title.text) ? /[、,]|あり|など/ : /[、・/,]|あり|など/).test(topic.text);
+  if (!topic || isList || round) return title.text;
+  if (title.isBroad && topic.kind === 'unrelated') return undefined;
+  return topic.kind === 'event' || (title.isBroad && topic.kind === 'activity') ? topic.text : title.text;
+}
+
+function nameWithoutTitle({ caption, listsEvents, lastResort, details }: Scope): string | undefined {
   const { topic, round } = details;
-  const isOneName = topic !== undefined && !/[、・/,]|あり|など/.test(topic.text);
-  if (title && !title.isShared) return title.text;
-  if (topic?.kind === 'unrelated' && (!title || title.isBroad) && isOneName && !round) return undefined;
-  if (title && !title.isBroad) return topic?.kind === 'event' && isOneName && !round ? topic.text : title.text;
   const namedTopic = topic?.kind === 'event' || topic?.kind === 'activity' ? topic.text : undefined;
-  if (title) return round ? (caption ?? title.text) : (caption ?? (isOneName ? namedTopic : undefined) ?? title.text);
-  const isBookable = details.audience !== undefined && details.isForApplicants === true;
-  return listsEvents || isBookable ? (caption ?? topic?.text) : namedTopic;
+  const invitesApplicants = details.audience !== undefined && details.meantFor === 'applicants';
+  if (!listsEvents && !invitesApplicants) return namedTopic;
+  if (caption ?? (round && lastResort)) return caption ?? lastResort;
+  return topic?.kind === 'unrelated' ? undefined : (topic?.text ?? lastResort);
 }

@@ -9,7 +9,10 @@ import { type Details, type Fact, factsOf } from './facts';
 import { type Placed, isProse, readProse } from './prose';
 import { readValue } from './value';
 
+/** What the lines so far have settled. */
 export interface SentenceSetting extends DateSetting {
+  /** 6月 */
+  month?: string;
   doubts: Set<string>;
 }
 
@@ -36,7 +39,11 @@ export function readSentence(clause: Clause, setting: SentenceSetting): Fact[] {
     }),
   );
   const dates = runs.flatMap((run) => readRun(run, clause, setting).map((fact) => ({ start: run.start, fact })));
-  const facts = [...words, ...slots, ...dates].sort((a, b) => a.start - b.start).map(({ fact }) => fact);
+  // What follows 各回 or いずれも holds for every date, so it goes before them all.
+  const forAll = runs.length > 1 ? text.search(/各[回日]|いずれも|両日|全日程/) : -1;
+  const placeOf = ({ start, fact }: Placed): number =>
+    forAll > 0 && start >= forAll && fact.kind === 'details' ? -2 : start;
+  const facts = [...words, ...slots, ...dates].sort((a, b) => placeOf(a) - placeOf(b)).map(({ fact }) => fact);
 
   const isAboutBooking = field === 'booking' || field === 'deadline' || MENTIONS_BOOKING.test(text);
   if (!isAboutBooking) return facts;

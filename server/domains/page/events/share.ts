@@ -4,7 +4,7 @@ import { type DaysFact, type Details, type Fact, type GroupFact, dateCountOf, de
 type Key = keyof Details;
 
 /** These are true of one entry only. Beside a whole list they are a banner, a legend or a row of tabs. */
-const LOCAL_DETAILS: Key[] = ['seats', 'isForApplicants', 'topic', 'movedFrom', 'part'];
+const LOCAL_DETAILS: Key[] = ['seats', 'meantFor', 'topic', 'movedFrom', 'part'];
 
 export function withoutLocal(details: Details): Details {
   return omit(details, LOCAL_DETAILS);

@@ -1,16 +1,17 @@
-import { isForApplicants } from '../wording/audience';
+import { publicOf } from '../wording/audience';
 import type { Clause } from '../wording/labels';
 import type { Name } from '../wording/names';
 import { readSeatMark } from '../wording/seats';
 import { type Details, type Fact, NAME_RANK, ROUND_RANK, factsOf } from './facts';
 import { readPhrase } from './phrase';
 
+const NUMBERED = /^(?:\d\d?[. ]|[●○])/;
 const LONGEST_VALUE = 80;
 
 /** The facts of words that are no sentence and hold no date or time. */
 export function readValue({ text, field }: Clause, isBesideDate: boolean): Fact[] {
   if (field === 'venue' || field === 'audience') return factsOf(readVerbatim(field, text));
-  if (field === 'openness' && /^(?:[×✕]|なし|無|不可)$/.test(text)) return factsOf({ isForApplicants: false });
+  if (field === 'openness' && /^(?:[×✕]|なし|無|不可)$/.test(text)) return factsOf({ meantFor: 'other-people' });
   const mark = field === 'seats' ? readSeatMark(text) : undefined;
   if (mark) return factsOf({ seats: mark });
 
@@ -20,7 +21,7 @@ export function readValue({ text, field }: Clause, isBesideDate: boolean): Fact[
   if (!name || field === 'note' || field === 'seats' || field === 'openness') return factsOf(details);
 
   if (field === 'title' && name.kind !== 'unrelated') name.kind = 'event';
-  if (field !== 'content' && isTitle(name, footing === 'stated')) {
+  if (field !== 'content' && isTitle(name, footing === 'stated' || NUMBERED.test(text))) {
     return [{ kind: 'heading', rank: NAME_RANK, name, footing, details }];
   }
   return factsOf(field === 'booking' || field === 'deadline' ? details : { ...details, topic: name });
@@ -32,8 +33,8 @@ function isTitle({ kind, text }: Name, isStated: boolean): boolean {
 }
 
 function readVerbatim(field: 'venue' | 'audience', text: string): Details {
-  const value = text.replace(/ ?※.*|[ /、。(|]+$|(?<!\(.*)\)$/g, '');
+  const value = text.replace(/ ?※.*| ?\([^)]*(?:ください|ます|です|持参).*|[ /、。(|]+$|(?<!\(.*)\)$/g, '');
   if (value.length > LONGEST_VALUE || !/[\p{L}\d]/u.test(value) || /^(?:未定|ー|調整中)$/.test(value)) return {};
-  const fits = field === 'audience' ? isForApplicants(value) : undefined;
-  return fits === undefined ? { [field]: value } : { [field]: value, isForApplicants: fits };
+  const meantFor = field === 'audience' ? publicOf(value) : undefined;
+  return meantFor === undefined ? { [field]: value } : { [field]: value, meantFor };
 }

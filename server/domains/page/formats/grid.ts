@@ -1,3 +1,4 @@
+import { takeWhile } from 'es-toolkit';
 import { type Block, type Line, STYLED_RANK, isLine, joinLines, lineOf, textOf } from '../outline';
 import { fieldOfLabel } from '../wording/labels';
 
@@ -20,13 +21,15 @@ export function readGrid(grid: Grid): Block[] {
   let headers: (Line | undefined)[] = [];
   let above: Row | undefined;
   for (const [index, written] of rows.entries()) {
-    const row = written.map((cell, column) => (DITTO.test(shortTextOf(cell)) ? above?.[column] : cell));
+    const row = written.map((cell, column) =>
+      DITTO.test(shortTextOf(cell)) && shortTextOf(above?.[column]) ? above?.[column] : cell,
+    );
     const cells = cellsOf(row);
     if ((rows !== grid && index === 0) || isHeaderRow(cells)) {
       const upper = above ? [] : headers;
       headers = Array.from(row, (cell, column) => headerOf(cell, upper[column]));
       above = undefined;
-    } else if (cells[0] && cells.length === 1 && row.length > 1) {
+    } else if (cells[0] && cells.length === 1 && row[0] === row[1]) {
       records.push(asBanner(cells[0]));
     } else {
       records.push(headers.length > 0 ? labelCells(row, headers) : cells.map(asTermOrValue));
@@ -101,9 +104,34 @@ function labelCells(row: Row, headers: (Line | undefined)[]): Block[] {
     const first = column;
     while (DATE_PART.test(headers[column + 1]?.text ?? '') && headers[column + 1]?.text !== '月') column++;
     if (column > first) record.push(joinDate(row.slice(first, column + 1), headers.slice(first)));
-    else record.push(header ? [header, cell.blocks] : cell.blocks);
+    else record.push(header ? underHeader(header, cell) : cell.blocks);
   }
   return record;
+}
+
+/** A mark under a time gives that slot's seats. Under any other name it only ticks off a feature. */
+function underHeader(header: Line, cell: Cell): Block {
+  const text = shortTextOf(cell);
+  if (/^[-―ー–—−/]$/.test(text)) return [];
+  if (!/^[○◯〇◎●△▲×✕]$/.test(text) || fieldOfLabel(header.text, true)) return [header, cell.blocks];
+  return /\d[:時]|の部/.test(header.text) ? [header, lineOf('状況', { role: 'term' }), cell.blocks] : [];
+}
+
+/** A table that is built of plain blocks: a row of labels, then rows as long. Other blocks stay as they are. */
+export function readBlocksAsGrid(blocks: Block[]): Block[] {
+  const at = blocks.findIndex(
+    (block) =>
+      !isLine(block) &&
+      block.length > 1 &&
+      block.every((line) => isLine(line) && line.links.length === 0 && fieldOfLabel(line.text, true)),
+  );
+  const [labels, next] = [blocks[at], blocks[at + 1]];
+  if (!Array.isArray(labels) || !Array.isArray(next)) return blocks;
+  const isRow = (block: Block): block is Block[] => !isLine(block) && block.length === labels.length;
+  const following = next.every(isRow) ? [...next, ...blocks.slice(at + 2)] : blocks.slice(at + 1);
+  const rows = takeWhile(following, isRow).filter(isRow);
+  const grid = [labels, ...rows].map((row) => row.map((block) => ({ blocks: [block], isHeader: false })));
+  return [...blocks.slice(0, at), readGrid(grid), ...following.slice(rows.length)];
 }
 
 /** A date that is spread over columns for the month, the day and the weekday. */

@@ -27,7 +27,7 @@ const CLASSES: [Look, RegExp][] = [
     /bread_?-?crumb|pankuzu|topic_?-?path|(?:^| )(?:g|global[_-]?)navi?(?: |$)|(?:^| )(?:l-|site-)?footer(?: |$)/i,
   ],
   ['title', /(?:title|ttl|tit|heading|headline|midashi|event[_-]*name)\d*(?: |$)/i],
-  ['tag', /(?:^|[ _-])(?:cat|cate|category|tag|label|badge|icon|new|status)\d*(?: |$)/i],
+  ['tag', /(?:^|[ _-])(?:cat|cate|category|tag|label|badge|icon?|new|status)\d*(?: |$)/i],
   ['news', /(?:^|[ _-])(?:news|topics|whatsnew)(?:[_-]*(?:list|area|box|wrap|section))?(?: |$)/i],
   ['high-school', /(?<!junior|jr)(?:^|[ _-])(?:senior|high(?:[_-]?school)?|koukou)(?: |$)/i],
 ];

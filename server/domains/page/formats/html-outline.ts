@@ -1,7 +1,8 @@
 import { type AnyNode, type Element, isTag, isText } from 'domhandler';
 import { type Block, type Line, STYLED_RANK, isLine, joinLines, lineOf, linesOf } from '../outline';
 import type { Link } from '../reading';
-import { type Cell, type Grid, readGrid } from './grid';
+import { fieldOfLabel } from '../wording/labels';
+import { type Cell, type Grid, readBlocksAsGrid, readGrid } from './grid';
 import { type Look, isReplaced, lookOf } from './html-look';
 
 /** The blocks of one element so far, and the line that is being written. */
@@ -19,7 +20,9 @@ interface Within {
   link?: Link;
 }
 
+const MID_SENTENCE = /[、をにはがの]/;
 const DEEPEST = 400;
+const MOST_LINES_REPEATED = 10;
 const WIDEST_TABLE = 40;
 const LONGEST_HEADING = 80;
 
@@ -49,20 +52,26 @@ function addText(flow: Flow, text: string, link: Link | undefined): void {
 
 function writeElement(element: Element, flow: Flow, within: Within): void {
   const look = lookOf(element);
-  const { name, attribs, children } = element;
+  const { name, attribs, children, prev } = element;
   if (look === 'hidden' || (look === 'struck' && isReplaced(element))) return;
-  if (name === 'br') return endLine(flow);
-  if (name === 'img') return addText(flow, ` ${attribs.alt ?? ''} `, within.link);
+  if (name === 'br') return MID_SENTENCE.test(flow.text.trimEnd().slice(-1)) ? undefined : endLine(flow);
+  if (name === 'img') return addText(flow, ` ${attribs.alt || (within.link ? '・' : '')} `, within.link);
   if (name === 'a' && attribs.href) within.link = { href: attribs.href.trim(), text: '', kind: 'anchor' };
 
   if (look === 'inline' || look === 'struck') {
     // Styled neighbours are set apart on screen, though nothing parts them in the source.
-    const gap = name === 'time' || name === 'a' || (attribs.class && element.prev && isTag(element.prev)) ? ' ' : '';
+    const gap =
+      name === 'time' ||
+      name === 'a' ||
+      (attribs.class && !(prev && isTag(prev) && prev.attribs.class === attribs.class))
+        ? ' '
+        : '';
     addText(flow, gap, undefined);
     const start = flow.text.length;
     write(children, flow, within);
     if (name === 'b' || name === 'strong') flow.boldLength += flow.text.length - start;
-    if (name === 'time') addText(flow, ' ', undefined);
+    const isLabel = start === 0 && flow.text.length <= 6 && fieldOfLabel(flow.text, false);
+    if (name === 'time' || isLabel) addText(flow, ' ', undefined);
     return;
   }
   endLine(flow);
@@ -78,7 +87,7 @@ function blockOf(element: Element, look: Look, within: Within): Block {
     return linesOf(blocks).flatMap(({ written }) => written.split('\n').map((line) => lineOf(line)));
   if (look === 'news' || look === 'high-school')
     return [lineOf(look === 'news' ? 'お知らせ' : '高校', { rank: 0 }), ...blocks];
-  if (look === 'block') return blocks;
+  if (look === 'block') return blocks.length > 1 ? readBlocksAsGrid(blocks) : blocks;
 
   const lines = linesOf(blocks);
   const isShort = lines.length <= 4 && lines.every(({ text }) => text.length <= LONGEST_HEADING);
@@ -142,8 +151,14 @@ function readTable(table: Element, within: Within): Block[] {
       while (grid[top]?.[left]) left += 1;
       const cell: Cell = { blocks: outlineOf(children, within), isHeader: name === 'th' };
       const right = Math.min(left + spanOf(attribs.colspan), WIDEST_TABLE);
-      for (const covered of grid.slice(top, top + spanOf(attribs.rowspan))) {
-        for (let column = left; column < right; column++) covered[column] = cell;
+      // A large cell is a part of the layout. Repeated in each row, it would multiply with every table inside it.
+      const repeated =
+        (attribs.rowspan ?? attribs.colspan) && linesOf(cell.blocks).length > MOST_LINES_REPEATED
+          ? { ...cell, blocks: [] }
+          : cell;
+      for (const [offset, covered] of grid.slice(top, top + spanOf(attribs.rowspan)).entries()) {
+        for (let column = left; column < right; column++)
+          covered[column] = offset === 0 && column === left ? cell : repeated;
       }
     }
   }

@@ -34,7 +34,7 @@ export function readHtml(html: string, page: PageSetting, selector?: string): Re
     ...combineReadings([
       ...scripts.flatMap((script) => readJsonLd(textContent(script), setting)),
       readEvents(rest, setting),
-      ...posts.map(({ body, news }) => readEvents(body, { ...setting, seenOn: news.publishedAt })),
+      ...posts.map((post) => readEvents(post.body, { ...setting, seenOn: post.news.publishedAt })),
     ]),
     news: posts.map(({ news }) => news),
     links,

@@ -1,19 +1,27 @@
 const OTHER_PEOPLE =
-  /塾(?:の?先生|関係|対象|向け|説明会|[・、等])|学習塾|^塾$|教育関係|非公開|公開(?:は|して|いたし)[^。]{0,8}(?:ません|ない)|公開なし|(?:関係者|校内|生徒)(?:のみ|限定)|(?:合格|入学|入学予定|手続き?)者|新入生|教[職]?員(?:採用|募集|対象|向け|志望)|採用|同窓|PTA|保護者会|[転編]入/;
+  /塾(?:の?先生|関係|対象|向け|説明会|[・、等])|学習塾|^塾$|教育関係|非公開|公開(?:は|して|いたし)[^。]{0,8}(?:ません|ない)|公開なし|(?:関係者|校内|生徒)(?:のみ|限定)|(?:合格|入学|入学予定|手続き?)者|新入生|教[職]?員(?:採用|募集|対象|向け|志望)|採用|同窓|PTA|保護者会|[転編]入|進路|(?:旅行|林間学校|臨海学校|留学|選択)説明/;
 const INSIDERS =
   /(?:在校生|在学生|本校生徒?|卒業生)(?:[・のと]|および|及び)?(?:その)?(?:保護者|ご?家族)?(?:の?みの?|限定|対象|向け|専用|の(?:方|皆|みな)|\)?$)/;
 const OTHER_SCHOOLS =
-  /高校(?![生0-9])|高等部|高入|(?:^|[ (【])高等学校|高等学校 ?(?:入試|受験|説明会|学校説明会|の部|オープン|見学)|中学?[1-3][・,、～1-3]*年|中3|中学生(?!活|によ|と|が)|小学校(?:入試|受験|説明会)|幼稚園|年長|未就学/;
+  /高校(?![生0-9])|高等部|高入|(?:^|[ (【])高等学校|高等学校 ?(?:入試|受験|説明会|学校説明会|の部|オープン|見学)|中学?[1-3][・,、～1-3]*年|[中高][1-3](?!\d)|中学生(?!活|によ|と|が)|小学校(?:入試|受験|説明会)|幼稚園|年長|未就学/;
 const APPLICANTS = /小学?[1-6]|小学生|小学校[1-6]|[4-6]年生|中学(?:入試|受験)/;
 const JUNIOR_HIGH = /中学(?![生1-3])|中等|中高|中・高/;
 
-/** Whether a title, heading or audience is meant for junior-high applicants. Undefined where it does not say. */
-export function isForApplicants(text: string): boolean | undefined {
-  if (APPLICANTS.test(text) && !/塾.{0,4}(?:対象|向け)|非公開/.test(text)) return true;
-  if (OTHER_PEOPLE.test(text) && !/帰国/.test(text)) return false;
-  if (INSIDERS.test(text) && !/受験|一般/.test(text)) return false;
-  if (JUNIOR_HIGH.test(text)) return true;
-  return OTHER_SCHOOLS.test(text) ? false : undefined;
+/** Where two are said of one event, the earlier holds: tags for both 中学 and 高校 include applicants. */
+export const PUBLICS = ['other-people', 'applicants', 'other-school'] as const;
+export type Public = (typeof PUBLICS)[number];
+
+/** Whom a title, heading or audience is meant for, if it says. `applicants` are those for the junior high. */
+export function publicOf(text: string): Public | undefined {
+  if (APPLICANTS.test(text) && !/塾.{0,4}(?:対象|向け)|非公開/.test(text)) return 'applicants';
+  if (OTHER_PEOPLE.test(text) && !/帰国/.test(text)) return 'other-people';
+  if (INSIDERS.test(text) && !/受験|一般/.test(text)) return 'other-people';
+  if (JUNIOR_HIGH.test(text)) return 'applicants';
+  return OTHER_SCHOOLS.test(text) ? 'other-school' : undefined;
+}
+
+export function isForOthers(meantFor: Public | undefined): boolean {
+  return meantFor !== undefined && meantFor !== 'applicants';
 }
 
 const YEARS =

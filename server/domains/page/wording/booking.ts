@@ -16,6 +16,7 @@ export interface BookingWords {
   /** Wording that fixes no day. */
   opensText?: string;
   closes?: BookingTime;
+  bookingHref?: string;
 }
 
 /** A booking date lies before its event, which settles a missing year. */
@@ -35,10 +36,13 @@ const VAGUE =
   /(?:約|およそ|概ね|おおむね).{1,6}前|前の?(?:頃|ごろ|程度|くらい|ぐらい|を?目[安途処]|をめど)|(?:ほど|程度?|くらい)前|[初上中下]旬|月(?:末|頃|ごろ|以降|から|より|中|予定)|後日|決まり次第/;
 const LEAD_IN = new RegExp(`^.*?${BOOKING_WORD}(?:開始)?は、?|^[※(]|[。)]$`, 'g');
 const IS_DEADLINE = new RegExp(`^[^～]*?(?:まで|迄|${DEADLINE_WORD})`);
+const NO_BOOKING = new RegExp(`^[^\\p{L}]*(?:(?:事前)?${BOOKING_WORD}は?)?不要`, 'u');
 const LONGEST_WORDING = 80;
 
 /** Reads booking times that are given without a date: 開催日の2週間前の土曜 9:00から前日まで. */
 export function readBookingWords(text: string, isDeadline: boolean): BookingWords {
+  if (NO_BOOKING.test(text))
+    return { opens: undefined, opensText: undefined, closes: undefined, bookingHref: undefined };
   const words: BookingWords = {};
   const matches = [...text.matchAll(RELATIVE)];
   for (const [index, match] of matches.entries()) {

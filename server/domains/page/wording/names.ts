@@ -17,22 +17,24 @@ const HAS_EVENT = new RegExp(EVENT, 'i');
 const HAS_ACTIVITY = new RegExp(ACTIVITY);
 
 const LISTING = /イベント|公開行事|入試(?:関連)?行事|受験生|event/i;
+const MIXED_LISTING = /[・&/] ?(?:入試|学校|公開)?(?:イベント|行事)|^(?:入試|学校|公開)?(?:イベント|行事) ?[・&/]/;
 const UNRELATED =
-  /式|試験|考査|テスト|休[業校み館暇]|閉[室鎖校庁]|旅行|合宿|遠足|研修|面談|出願|合格|手続|要項|入試(?:日程|結果|概要)?$|検査|年間(?:行事|予定)|学費|販売|配布|配信|資料請求/;
+  /式|試験|考査|テスト|休[業校み館暇]|閉[室鎖校庁]|旅行|合宿|遠足|研修|面談|出願|合格|手続|要項|入試(?:日程|結果|概要)?$|検査|年間(?:行事|予定)|行事予定|学費|販売|配布|配信|資料請求/;
 // These divide a page without naming anything.
 const SIGNPOST =
   /^(?:[\d\p{P}\p{S} ]*|.|\d+[年月名組]度?|[春夏秋冬前後]期?|.学期|new|pdf.*|記|以上|未定|終了|なし|不要|無料|必要|中学校?|(?:校内|校外|学内|学外|外部|本校).{0,3})$|日程|予定|概要|詳細|詳しく|こちら|案内|お知らせ|ニュース|新着|情報|一覧|スケジュール|について|注意|お願い|アクセス|定員|予約|申し?込|受付|開催|方へ|学校$|more|news|topics|schedule|information/iu;
 
 const LEADING =
-  /^(?:[^\p{L}\d「『(【]+|\d\d?[.)] ?|(?:20\d\d|令和 ?\d\d?|R\d\d?) ?(?:\([^)]*\))?年度?(?:入試|入学|実施)?(?:生?向け|用)?(?= )|(?:20\d\d|令和\d\d?)年度?)+/u;
+  /^(?:[^\p{L}\d「『(【]+|\(?\d\d?[.) ] ?|(?:20\d\d|令和 ?\d\d?|R\d\d?) ?(?:\([^)]*\))?年度?(?:入試|入学|実施)?(?:生?向け|用)?(?= )|(?:20\d\d|令和\d\d?)年度?)+/u;
 const TRAILING = new RegExp(
-  `(?:[ ・の&/、:～→|!-]|[(【]|ご?案内|お知らせ|について|日程|日時|情報|一覧|概要|詳細|予定|開催|実施|変更|追加|中止|延期|スケジュール|[おご]?${BOOKING_WORD}(?:開始|フォーム|ページ|状況)?|は?こちら(?:から)?|(?<=[・&/] ?)(?:入試|学校)?(?:イベント|公開行事|行事)|等|など)$`,
+  `(?:[ ・の&/、:～→|!-]|[(【]|ご?案内|お知らせ|について|日程|日時|情報|一覧|概要|詳細|予定|開催|実施|変更|追加|中止|延期|スケジュール|空[席き]状況|[おご]?${BOOKING_WORD}(?:開始|フォーム|ページ|状況)?|は?こちら(?:から)?|等|など)$`,
 );
 const LONGEST_NAME = 60;
 
 /** What a heading, a cell or a short line names. */
 export function readName(words: string): Name | undefined {
   if (words.length > LONGEST_NAME) return undefined;
+  if (MIXED_LISTING.test(words)) return { text: trimName(words.replace(MIXED_LISTING, '')), kind: 'listing' };
   if (HAS_EVENT.test(words)) return { text: trimName(words), kind: 'event' };
   if (HAS_ACTIVITY.test(words)) return { text: trimName(words), kind: 'activity' };
   if (LISTING.test(words)) return { text: words, kind: 'listing' };
@@ -49,7 +51,7 @@ function trimName(words: string): string {
 export const ROUND = /第 ?[\d一二三四五六七八九十]{1,2} ?回/;
 
 const NAME_IN_PROSE = new RegExp(
-  `(?:${ROUND.source}の? ?)?(?:[「『][^」』]{0,30}(?:${EVENT}|${ACTIVITY})[^」』]{0,20}[」』]|(?:[春夏秋冬]の)?[\\p{Script=Han}ァ-ヶーa-z]{0,16}(?:${EVENT}|${ACTIVITY})会?(?:\\(${ROUND.source}\\)|[「『][^」』]{1,20}[」』])?)`,
+  `(?:${ROUND.source}の? ?)?(?:[「『][^」』]{0,30}(?:${EVENT}|${ACTIVITY})[^」』]{0,20}[」』]|(?:[春夏秋冬](?:休みの?|の))?[\\p{Script=Han}ァ-ヶーa-z]{0,16}(?:${EVENT}|${ACTIVITY})会?(?:\\(${ROUND.source}\\)|[「『][^」』]{1,20}[」』])?)`,
   'giu',
 );
 
