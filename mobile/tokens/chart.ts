@@ -16,9 +16,9 @@ export const chartSize = {
 /** Lines differ in their marker and dashes as well as in colour. */
 export const lineLooks = [
   { marker: 'circle', dashes: undefined },
-  { marker: 'square', dashes: [7, 4] },
+  { marker: 'square', dashes: [6, 4] },
   { marker: 'triangle', dashes: [2, 3] },
-  { marker: 'diamond', dashes: [10, 3, 2, 3] },
+  { marker: 'diamond', dashes: [14, 4] },
 ] as const;
 export type LineLook = (typeof lineLooks)[number];
 

@@ -115,6 +115,8 @@ function RulesAndLines({ lines, axis, height, columns, columnWidth }: Drawing): 
   return (
     <View testID="lines" style={chartLayer}>
       <LineChart
+        // Given a new `dataSet` alone, the library goes on showing the old lines.
+        key={JSON.stringify(stretches)}
         dataSet={stretches}
         thickness={chartSize.line}
         hideDataPoints
