@@ -36,3 +36,6 @@ export const SEASONAL_EVENTS: readonly EventKind[] = [
   ['プレテスト', SUNDAY, '08:30', '12:00', '本校 各教室', '小学6年生'],
   ['入試直前説明会', SATURDAY, '10:00', '11:30', '本校 講堂', '小学6年生'],
 ];
+
+/** What a school adds when the others have filled up. */
+export const EXTRA_EVENT: EventKind = ['追加説明会', SUNDAY, '14:00', '15:30', '本校 視聴覚室', '全学年'];

@@ -10,9 +10,12 @@ import {
   shiftDay,
   toTimestamp,
 } from '@kayoeru/contract/time';
+import type { events } from '@kayoeru/server/domains/event/model';
+import { eventTypeOf } from '@kayoeru/server/domains/page/event-type';
 import type { SiteEvent } from '../sites/content';
 import { type EventKind, REGULAR_EVENTS, SEASONAL_EVENTS } from './event-kinds';
 import { beatsOf, forMonthOf, inTurn } from './rhythm';
+import type { SampleSetting } from './setting';
 
 export interface SampleEvent extends SiteEvent {
   venue: string;
@@ -69,4 +72,19 @@ function seatsAt(event: SampleEvent, now: Date): CapacityStatus {
   if (sinceOpening < 0) return 'unknown';
   const isNear = Date.parse(event.startsAt) - now.getTime() < 4 * DAY_MS;
   return /講堂|理科棟/.test(event.venue) && sinceOpening > HOUR_MS && !isNear ? 'full' : 'available';
+}
+
+/** An event as the crawler stores it. */
+export function eventRowOf(
+  schoolId: string,
+  { key, ...event }: SampleEvent,
+  { now, siteOf }: SampleSetting,
+): typeof events.$inferInsert & { bookingUrl: string } {
+  return {
+    ...event,
+    schoolId,
+    type: eventTypeOf(event.title),
+    bookingUrl: `${siteOf(schoolId)}booking/${key}`,
+    checkedAt: now,
+  };
 }

@@ -40,16 +40,19 @@ function yearsOf(school: SampleSchool, lastYear: number): Year[] {
 }
 
 export function scoreHistoryOf(school: SampleSchool, lastYear: number): (typeof scoreHistories.$inferInsert)[] {
+  const chance = chanceFor(school.id, 'scores');
   return yearsOf(school, lastYear).flatMap(({ year, easierBy }) =>
-    school.scales.flatMap((scale) =>
-      ratedSexes(school).map((sex) => ({
+    school.scales.flatMap((scale) => {
+      // The companies never quite agree on how far a school has moved.
+      const judged = easierBy && easierBy + chance.real(-0.7, 0.7);
+      return ratedSexes(school).map((sex) => ({
         schoolId: school.id,
         year,
         scale,
         sex,
-        score: scoreOf(school, scale, sex, easierBy),
-      })),
-    ),
+        score: scoreOf(school, scale, sex, judged),
+      }));
+    }),
   );
 }
 

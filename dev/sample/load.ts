@@ -6,12 +6,12 @@ import { graduatingClasses, placementHistories, scoreHistories } from '@kayoeru/
 import { interviews } from '@kayoeru/server/domains/interview/model';
 import { saveMapLayer } from '@kayoeru/server/domains/map/layer-import';
 import { newsItems } from '@kayoeru/server/domains/news/model';
-import { eventTypeOf } from '@kayoeru/server/domains/page/event-type';
 import { examSessions, schools } from '@kayoeru/server/domains/school/model';
 import { lineStops, lines, stations } from '@kayoeru/server/domains/station/model';
+import { gte } from 'drizzle-orm';
 import type { PgInsertValue, PgTable } from 'drizzle-orm/pg-core';
 import { chunk } from 'es-toolkit';
-import { eventsOf } from './events';
+import { eventRowOf, eventsOf } from './events';
 import { placementsOf, scoreHistoryOf } from './histories';
 import { sampleInterviews } from './interviews';
 import { sampleLand } from './land';
@@ -52,6 +52,7 @@ export async function loadSampleSchools(db: Db, setting: SampleSetting): Promise
 /** Adds the sittings of the season under way and the six years before it, where they are not there yet. */
 export async function loadSampleSeason(db: Db, now: Date): Promise<void> {
   const entryYear = seasonOf(dayOf(now));
+  if ((await db.$count(examSessions, gte(examSessions.date, `${entryYear}-01-01`))) > 0) return;
   const placements = SAMPLE_SCHOOLS.map((school) => placementsOf(school, entryYear - 1));
   const sittings = SAMPLE_SCHOOLS.flatMap((school) => sittingsOf(school, entryYear));
   const scores = SAMPLE_SCHOOLS.flatMap((school) => scoreHistoryOf(school, entryYear - 1));
@@ -66,14 +67,7 @@ export async function loadSampleSeason(db: Db, now: Date): Promise<void> {
 /** What the crawler would have gathered by now, had it been reading the schools' sites for some weeks. */
 async function loadSiteContents(db: Db, { now, siteOf }: SampleSetting): Promise<void> {
   const listed = SAMPLE_SCHOOLS.flatMap(({ id: schoolId }) =>
-    eventsOf(schoolId, now).map(({ key, ...event }) => ({
-      ...event,
-      id: `${schoolId}-${key}`,
-      schoolId,
-      type: eventTypeOf(event.title),
-      bookingUrl: `${siteOf(schoolId)}booking/${key}`,
-      checkedAt: now,
-    })),
+    eventsOf(schoolId, now).map((event) => eventRowOf(schoolId, event, { now, siteOf })),
   );
   const posted = SAMPLE_SCHOOLS.flatMap(({ id: schoolId }) =>
     newsOf(schoolId, now).map(({ key, title, publishedAt, postedAt }) => ({

@@ -72,16 +72,14 @@ async function addNotesAndPlans(db: Db, userId: string, now: Date): Promise<void
     .where(inArray(events.schoolId, Object.keys(MEMOS)))
     .orderBy(events.startsAt);
   const chosen = listed.filter((_, index) => index % 7 < 2).slice(1, 9);
-  await db
-    .insert(eventPrefs)
-    .values(
-      chosen.map(({ id, capacityStatus }) => ({
-        userId,
-        eventId: id,
-        saved: true,
-        booked: capacityStatus === 'available',
-      })),
-    );
+  await db.insert(eventPrefs).values(
+    chosen.map(({ id, capacityStatus }) => ({
+      userId,
+      eventId: id,
+      saved: true,
+      booked: capacityStatus === 'available',
+    })),
+  );
 }
 
 async function ask(
