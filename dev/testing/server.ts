@@ -11,6 +11,7 @@ import { startSession } from '@kayoeru/server/domains/auth/session';
 import { profiles } from '@kayoeru/server/domains/profile/model';
 import { startJobs } from '@kayoeru/server/jobs';
 import getPort from 'get-port';
+import { createSiteCrawler } from '../sites/crawler';
 import { openEmbeddedDatabase } from '../stand-ins/embedded-database';
 import { openMailbox } from '../stand-ins/mailbox';
 import { apiClient } from './api-client';
@@ -66,7 +67,7 @@ export async function startTestServer({ environment, ...parts }: TestServerOptio
     },
     /** Runs all that is due on the clock. From the first call on, the jobs also run by themselves. */
     async runJobs() {
-      await (await (jobs ??= startJobs(context))).runDue();
+      await (await (jobs ??= startJobs(context, createSiteCrawler(context)))).runDue();
     },
     async close() {
       await (await jobs)?.stop();
