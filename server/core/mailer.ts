@@ -19,6 +19,10 @@ const SMTP_TIMEOUT_MS = 10_000;
 export function createSmtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({
     url,
+    // One free seat can mean thousands of e-mails. There are more connections than workers, so sign-in never queues.
+    pool: true,
+    maxConnections: 10,
+    maxRequeues: 1,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

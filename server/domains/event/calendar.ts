@@ -1,6 +1,7 @@
 import { type SchoolEvent, endOf } from '@kayoeru/contract/event';
 import type { Language } from '@kayoeru/contract/language';
 import { HOUR_MS, type Moment, dayOf, hasTime, shiftDay, toInstant } from '@kayoeru/contract/time';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import ical, { type ICalEventData, ICalEventStatus, ICalEventTransparency } from 'ical-generator';
 
 const WORDS = {
@@ -27,7 +28,8 @@ function entriesOf(event: SchoolEvent, language: Language): ICalEventData[] {
     url,
     description: [event.school.name, event.audience, url].filter(Boolean).join('\n'),
     stamp: toInstant(event.updatedAt),
-    lastModified: toInstant(event.updatedAt),
+    // Some calendars take up a change only if this number has grown.
+    sequence: getUnixTime(event.updatedAt),
   };
   const itself = {
     ...shared,

@@ -11,15 +11,17 @@ import { unsubscribeLinks } from './model';
 
 const WORDS = {
   ja: {
-    ask: 'メールでのお知らせを停止しますか？',
-    done: 'メールでのお知らせを停止しました',
-    note: 'アプリの通知はこれまでどおり届きます。メールは、かよえるの「設定」からいつでも再開できます。',
+    name: 'かよえる',
+    ask: 'メール配信を停止しますか？',
+    done: 'メール配信を停止しました',
+    note: 'アプリの通知はこれまでどおり届きます。メールは、アプリの「設定」からいつでも再開できます。',
     button: '配信を停止する',
   },
   en: {
+    name: 'Kayoeru',
     ask: 'Stop alerts by e-mail?',
     done: 'Alerts by e-mail are off',
-    note: "Notifications in the app go on as before. You can turn the e-mails on again in Kayoeru's Settings.",
+    note: 'Notifications in the app go on as before. You can turn the e-mails on again in Settings.',
     button: 'Unsubscribe',
   },
 };
@@ -70,10 +72,11 @@ function page(language: Language, isOff: boolean): string {
 <title>${heading}</title>
 <style>
   main { max-width: 26rem; margin: 20vh auto 0; padding: 0 16px; font: 16px/1.7 system-ui, sans-serif }
-  h1 { font-size: 22px; line-height: 1.4 }
+  h1 { margin-top: 8px; font-size: 22px; line-height: 1.4 }
   button { width: 100%; min-height: 52px; border: 0; border-radius: 16px; background: #1d61e7; color: #fff; font: inherit; font-weight: 700 }
 </style>
 <main>
+  <strong>${words.name}</strong>
   <h1>${heading}</h1>
   <p>${words.note}</p>
   ${isOff ? '' : `<form method="post"><button>${words.button}</button></form>`}

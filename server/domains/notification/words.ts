@@ -52,7 +52,7 @@ function headlineOf(facts: Facts): Localized {
       const time = timeOf(opens);
       return facts.kind === 'booking_soon'
         ? { ja: `まもなく ${time} 予約開始`, en: `booking opens soon, at ${time}` }
-        : { ja: `本日 ${time} から予約受付`, en: `booking opens today, from ${time}` };
+        : { ja: `本日 ${time} 予約開始`, en: `booking opens today, from ${time}` };
     }
     case 'event_added':
       return facts.count === 1
