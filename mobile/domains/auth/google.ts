@@ -20,9 +20,10 @@ export function clientIdFor({ webClientId }: GoogleClient): string | undefined {
 /** Gives a function that asks Google for an ID token, and resolves to null if the user backs out. */
 export function useGooglePrompt(issuer: GoogleClient, clientId: string): () => Promise<string | null> {
   const [nonce] = useState(nanoid);
-  const client = { clientId, redirectUri: makeRedirectUri({ native: PHONE_REDIRECT, path: SIGN_IN_PATH }) };
+  const isWeb = Platform.OS === 'web';
+  const client = { clientId, redirectUri: isWeb ? makeRedirectUri({ path: SIGN_IN_PATH }) : PHONE_REDIRECT };
   // A web client cannot exchange a code without a secret, so it asks for the token itself.
-  const flow = Platform.OS === 'web' && { responseType: ResponseType.IdToken, usePKCE: false, extraParams: { nonce } };
+  const flow = isWeb && { responseType: ResponseType.IdToken, usePKCE: false, extraParams: { nonce } };
   const [request, , prompt] = useAuthRequest(
     { ...client, ...flow, scopes: ['openid', 'email'], prompt: Prompt.SelectAccount },
     issuer,
