@@ -191,6 +191,16 @@ describe('a file with only some columns', () => {
     ]);
   });
 
+  test('makes a sitting for each sex that has a score, where they run across', async () => {
+    await rig.load({
+      'exams.csv':
+        '学校名,試験日,入試名,科目,四谷大塚,,SAPIX(80%),\n,,,,男子,女子,男子,女子\nA,2/4,後期,4科,70,-,66,-\nB,2/4,後期,4科,54,57,,50\nD,2/4,後期,4科,-,-,,',
+    });
+    expect(
+      await rows(`select school_id, sex, yotsuya, sapix from exam_sessions where label = '後期' order by 1, 2`),
+    ).toEqual(['A|boys|70|66', 'B|boys|54|', 'B|girls|57|50', 'D|||']);
+  });
+
   test('does not count a university twice when its category comes or goes', async () => {
     await rig.load({ 'placements.csv': 'school,year,category,university,count\nA,2025,国公立,東京大学,151' });
     await rig.load({ 'placements.csv': 'school,year,university,count\nA,2025,東大,152' });

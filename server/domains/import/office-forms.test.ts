@@ -255,6 +255,16 @@ describe('workbooks', () => {
       ],
     }),
   }));
+  same('formulas, and formatting far below the data', 'schools', async () => {
+    const parts = unzipSync(
+      await workbook({ Sheet1: rowsOf('schools.csv').map((row) => row.map((cell) => cell ?? -1)) }),
+    );
+    const sheet = strFromU8(parts['xl/worksheets/sheet1.xml'])
+      .replace('<v>12.5</v>', '<f>25/2</f><v>12.5</v>')
+      .replace(/<c (r="\w+")[^>]*><v>-1<\/v>/g, '<c $1 t="str"><f>IF(1,"")</f><v></v>')
+      .replace('</sheetData>', '<row r="250000"><c r="A250000" s="0"/></row></sheetData>');
+    return { 'schools.xlsx': zipSync({ ...parts, 'xl/worksheets/sheet1.xml': strToU8(sheet) }) };
+  });
   same('the readings that Japanese Excel stores with typed text', 'schools', async () => {
     const parts = unzipSync(await workbook({ Sheet1: rowsOf('schools.csv') }));
     const strings = strFromU8(parts['xl/sharedStrings.xml']).replaceAll(

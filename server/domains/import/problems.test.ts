@@ -52,7 +52,7 @@ test.each([
     'school,year,scale,score\nA,2026,sapix,60\n暁成,2026,sapix,61',
     'row 3, column score: It repeats row 2 with another value.',
   ],
-  ['scores.csv', 'school,year,scale,score\nA,2026,sapix,#REF!', `"#REF!" is a spreadsheet's error`],
+  ['scores.csv', 'school,year,scale,score\nA,2026,sapix,#REF!', 'Its formula has no result (#REF!).'],
   ['scores.csv', 'A,2026,sapix,60', 'It has no header with school, year, scale. It begins "A, 2026'],
   ['scores.csv', 'school,year\n"A,2026', 'Quote Not Closed'],
   ['scores.csv', '', 'It is empty.'],

@@ -81,7 +81,7 @@ function readCell(text: string, kind: Kind<unknown> | undefined, surroundings: S
   if (DASH.test(text)) return null;
   // なし is an answer where yes or no is asked, and elsewhere the lack of one.
   if (NO_VALUE.test(text)) return attempt(() => kind.read(text, surroundings))[1] ?? null;
-  if (FORMULA_ERROR.test(text)) throw new Error(`${quote(text)} is a spreadsheet's error, not a value.`);
+  if (FORMULA_ERROR.test(text)) throw new Error(`Its formula has no result (${text}).`);
   const value = kind.read(text, surroundings);
   if (value === undefined) throw new Error(`${quote(text)} is not ${kind.expected}.`);
   return value;

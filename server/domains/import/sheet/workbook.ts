@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@kayoeru/contract/time';
 import { unzipSync } from 'fflate';
-import type { CellValue, MergeRange } from 'hucre';
+import type { Cell, CellValue, MergeRange } from 'hucre';
 import { readXlsx } from 'hucre/xlsx';
+import { messageOf } from '../findings';
 import { LIMITS, refuseBeyond, toMegabytes } from '../limits';
 import { type Sheet, tidyCell } from './sheet';
 
@@ -11,10 +12,14 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   const workbook = await readXlsx(bytes, {
     sheets: ({ hidden, veryHidden }) => !hidden && !veryHidden,
     readStyles: true,
-    maxRows: LIMITS.rows + 1,
+  }).catch((error: unknown) => {
+    throw new Error(`It cannot be read as a workbook, so save its sheets as CSV. (${messageOf(error)})`);
   });
   return workbook.sheets.map(({ name, rows: values, cells, merges = [] }) => {
-    const rows = values.map((row, y) => row.map((value, x) => toText(value, cells?.get(`${y},${x}`)?.style?.numFmt)));
+    // Borders and colours often reach far below the data.
+    const height = values.findLastIndex((row) => row.some((value) => value !== null)) + 1;
+    refuseBeyond(LIMITS.rows, height, 'rows');
+    const rows = values.slice(0, height).map((row, y) => row.map((value, x) => toText(value, cells?.get(`${y},${x}`))));
     for (const merge of merges) spread(rows, merge);
     return { name, rows };
   });
@@ -38,10 +43,12 @@ function unpackedSize(bytes: Uint8Array): number {
 // Excel shows no more, so 0.1 + 0.2 is 0.3 there.
 const SIGNIFICANT_DIGITS = 15;
 
-function toText(value: CellValue, format = ''): string {
+function toText(value: CellValue, cell: Cell | undefined): string {
+  // A program wrote this formula, and no spreadsheet has worked it out yet.
+  if (value === null && cell?.formula) return '#N/A';
   if (value instanceof Date) return dateText(value);
   if (typeof value !== 'number') return tidyCell(String(value ?? ''));
-  const isPercentage = format.replace(/"[^"]*"|\\./g, '').includes('%');
+  const isPercentage = cell?.style?.numFmt?.replace(/"[^"]*"|\\./g, '').includes('%');
   const shown = Number((isPercentage ? value * 100 : value).toPrecision(SIGNIFICANT_DIGITS));
   return isPercentage ? `${shown}%` : String(shown);
 }

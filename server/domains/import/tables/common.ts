@@ -32,11 +32,11 @@ export const PREFECTURE_HEADINGS = 'prefecture 都道府県 都道府県名 都�
 export const YEAR_HEADINGS = 'year 年度 入試年度 年 西暦';
 export const SEX_HEADINGS = 'sex 性別 男女 男女別 男女区分';
 export const SCALE_HEADINGS = 'scale 模試 模試名 模試会社 塾 塾名 基準 尺度 偏差値種別';
-export const SCORE_HEADINGS = 'score 偏差値 80偏差値 80%偏差値 結果偏差値 予想偏差値 Aライン80偏差値';
+export const SCORE_HEADINGS = 'score 偏差値 80偏差値 80%偏差値 結果偏差値 予想偏差値 Aライン80偏差値 80%';
 
 /** The column that names a row's school, and two that help to say which is meant. */
 export const SCHOOL_COLUMNS = {
-  schoolId: column(school, `school ${SCHOOL_NAME_HEADINGS} 学校 中学校 ${SCHOOL_CODE_HEADINGS}`),
+  schoolId: column(school, `school ${SCHOOL_NAME_HEADINGS} 学校 中学校 高校名 ${SCHOOL_CODE_HEADINGS}`),
   schoolCode: column(phrase, SCHOOL_CODE_HEADINGS),
   schoolPrefecture: column(phrase, PREFECTURE_HEADINGS),
 };

@@ -1,4 +1,4 @@
-import type { ExamSlot } from '@kayoeru/contract/exam';
+import type { ExamSlot, Sex } from '@kayoeru/contract/exam';
 import { type Day, dayOf } from '@kayoeru/contract/time';
 import { groupBy, maxBy } from 'es-toolkit';
 import { type ExamSessionRow, examSessions } from '../../school/model';
@@ -59,6 +59,17 @@ function refuseStrays(entries: readonly Entry<{ date: Sitting; year: number }>[]
   }
 }
 
+/** Where boys' and girls' scores run across the columns, a boys' school must not gain a sitting for girls. */
+function withoutAbsentSexes<Score extends Entry<{ sex: Sex; score: number }>>(entries: readonly Score[]): Score[] {
+  return Object.values(groupBy(entries, ({ origin }) => `${origin.file}:${origin.row}`)).flatMap((ofRow) => {
+    if (ofRow.every((entry) => entry.sex === ofRow[0]?.sex)) return ofRow;
+    const scored = new Set(ofRow.filter(({ score }) => score).map((entry) => entry.sex));
+    return scored.size > 0
+      ? ofRow.filter((entry) => scored.has(entry.sex))
+      : ofRow.map((entry) => ({ ...entry, sex: null }));
+  });
+}
+
 const RETURNEES_ONLY = /^(?!.*一般).*帰国/;
 
 export const examsTable = defineTable({
@@ -76,10 +87,10 @@ export const examsTable = defineTable({
     score: column(deviationScore, SCORE_HEADINGS),
   },
   needs: [['schoolId'], ['date', 'label']],
-  across: { by: { scale: scale.read }, figures: ['score'], needs: [['scale']], isOptional: true },
+  across: { by: { scale: scale.read, sex: sex.read }, figures: ['score'], needs: [['scale']], isOptional: true },
   async plan(entries, plan) {
     refuseStrays(entries, plan);
-    const sittings = entries.map(({ date, ...entry }) => {
+    const sittings = withoutAbsentSexes(entries).map(({ date, ...entry }) => {
       const row: Entry<ExamSessionRow> = date ? { ...entry, date: date.day } : entry;
       if (date?.slot) row.slot ??= date.slot;
       if (RETURNEES_ONLY.test(entry.label ?? '')) row.returnee ??= true;
