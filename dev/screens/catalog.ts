@@ -4,7 +4,7 @@ import type { Localized } from '@kayoeru/contract/language';
 export type Visitor = 'family' | 'beginner' | 'newcomer' | 'teacher' | 'stranger';
 
 export interface Step {
-  role: 'button' | 'link' | 'radio' | 'switch' | 'tab' | 'checkbox' | 'textbox' | 'searchbox';
+  role: 'button' | 'link' | 'radio' | 'switch' | 'textbox' | 'searchbox';
   /** A pattern for the control's name. The first control that matches is taken. */
   name: Localized;
   /** Typed into the control, which is otherwise tapped. */
@@ -72,7 +72,7 @@ export const SCREENS: Record<string, ScreenEntry> = {
   interviews: { path: '/interviews', isRemote: true },
   interview: { path: '/interviews/:interview', isRemote: true },
   questions: { path: '/questions', isRemote: true },
-  'my-questions': { path: '/questions', steps: [tap('tab', '自分の質問', 'My questions')], isRemote: true },
+  'my-questions': { path: '/questions', steps: [tap('radio', '自分の質問', 'My questions')], isRemote: true },
   ask: { path: '/questions', steps: [tap('button', '残り', 'left')] },
   answer: { path: '/questions/:question', isRemote: true },
   inbox: { path: '/inbox', visitor: 'teacher', isRemote: true },

@@ -1,7 +1,9 @@
+import { MINUTE_MS } from '@kayoeru/contract/time';
 import { onlyRow } from '@kayoeru/server/core/database';
 import { startSession } from '@kayoeru/server/domains/auth/session';
 import { eventChanges } from '@kayoeru/server/domains/event/model';
 import { interviews } from '@kayoeru/server/domains/interview/model';
+import { notifications } from '@kayoeru/server/domains/notification/model';
 import { profiles } from '@kayoeru/server/domains/profile/model';
 import { questions } from '@kayoeru/server/domains/question/model';
 import { and, count, desc, eq } from 'drizzle-orm';
@@ -30,6 +32,9 @@ export async function openStage(): Promise<Stage> {
   await jobs.runDue();
 
   const { db } = context;
+  // Alerts of the last minute would drop over every screen.
+  await db.update(notifications).set({ createdAt: new Date(Date.now() - 2 * MINUTE_MS) });
+
   const signIn = async (id: string): Promise<{ id: string; token: string }> => ({
     id,
     token: await startSession(context, id),

@@ -25,6 +25,10 @@
       [role='heading'] {
         word-break: auto-phrase;
       }
+      :focus-visible {
+        outline: 2px solid #2563eb;
+        outline-offset: -2px;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #09090b;
