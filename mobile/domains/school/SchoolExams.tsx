@@ -6,8 +6,9 @@ import { Badge, Card, Column, FigureStrip, Prompt, Row, Section, Text } from '@/
 import { NO_FIGURE, useFormats } from '@/core/text/format';
 import { defineTexts } from '@/core/text/texts';
 import { useOpenLink } from '../browser/links';
+import { useScaleChoiceText } from '../history/texts';
 import { useProfile } from '../profile/hooks';
-import { useGenderName, useScaleName, useSchoolWord, useSlotName, useSubjectsName } from './vocabulary';
+import { useGenderName, useSchoolWord, useSlotName, useSubjectsName } from './vocabulary';
 
 /** The sittings that the child could take, by date. */
 export function SchoolExams({ school }: { school: SchoolDetail }): ReactNode {
@@ -41,7 +42,7 @@ function SittingCard({ sitting }: { sitting: ExamSession }): ReactNode {
   const word = useSchoolWord();
   const slotName = useSlotName();
   const sexName = useGenderName();
-  const scaleName = useScaleName();
+  const scaleName = useScaleChoiceText();
   const subjectsName = useSubjectsName();
   const { day, facts } = useFormats();
   const { date, slot, sex, returnee, label, subjects, scores } = sitting;

@@ -8,7 +8,8 @@ import { useCommonText } from '@/core/text/common';
 import { NO_FIGURE } from '@/core/text/format';
 import { defineTexts } from '@/core/text/texts';
 import { useLegWords, useModeName } from '../commute/texts';
-import { useScaleName, useSchoolWord, useScoreSourceText } from './vocabulary';
+import { useScaleChoiceText } from '../history/texts';
+import { useSchoolWord, useScoreSourceText } from './vocabulary';
 
 interface Props {
   school: SchoolDetail;
@@ -32,7 +33,7 @@ export function SchoolCaveats({ school: { note, type } }: Props): ReactNode {
 
 export function SchoolRatings({ school: { ratings } }: Props): ReactNode {
   const word = useSchoolWord();
-  const scaleName = useScaleName();
+  const scaleName = useScaleChoiceText();
   const sourceText = useScoreSourceText();
   if (Object.keys(ratings).length === 0) return null;
   const figures = SCORE_SCALES.map((scale) => {

@@ -14,3 +14,11 @@ export function tintOf(schoolId: string): TintName {
 export function briefName({ name, shortName }: SchoolName): string {
   return shortName ?? name;
 }
+
+const FOUNDER = /^.*?[都県市区]立(?=.)/u;
+
+/** The character on a school's tile. A founder such as 都立 is passed over, since many schools share it. */
+export function initialOf(school: SchoolName): string {
+  const [initial = ''] = briefName(school).replace(FOUNDER, '');
+  return initial;
+}
