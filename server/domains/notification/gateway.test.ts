@@ -13,8 +13,10 @@ const failingOnce = new Set<string>();
 const server = await startTestServer({
   database,
   pushGateway: {
-    send: (userId, payload) =>
-      failingOnce.delete(userId) ? Promise.reject(new Error('Busy')) : local.send(userId, payload),
+    send: (userId, payload) => {
+      if (failingOnce.delete(userId)) throw new Error('Busy');
+      return local.send(userId, payload);
+    },
   },
 });
 const vendor = await createHttpServer(server.context);

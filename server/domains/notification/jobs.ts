@@ -83,18 +83,15 @@ async function startPushing({ db, clock, pushGateway }: Context, jobs: Jobs): Pr
   const options = { concurrency: 2, expireInSeconds: 60, ...RETRY_FOR_A_DAY };
   const pushes: Queue<PushJob> = await jobs.queue<PushJob>('push', options, async ({ notificationIds }) => {
     const due = await readAddressed(db, and(inArray(notifications.id, notificationIds), isWanted(clock.now())));
-    const failures: { id: number; error: unknown }[] = [];
-    await Promise.all(
-      due.map(({ recipient, notification }) =>
-        pushGateway
-          .send(recipient.id, notification)
-          .catch((error: unknown) => failures.push({ id: Number(notification.id), error })),
-      ),
+    const outcomes = await Promise.allSettled(
+      due.map(async ({ recipient, notification }) => pushGateway.send(recipient.id, notification)),
     );
-    if (failures.length === 0) return;
-    if (failures.length === due.length) throw failures[0]?.error;
+    const failure = outcomes.find((outcome) => outcome.status === 'rejected');
+    if (!failure) return;
+    const failed = due.filter((_, index) => outcomes[index]?.status === 'rejected');
+    if (failed.length === due.length) throw failure.reason;
     // Only those that failed are tried again, so that nobody gets theirs twice.
-    await pushes.add([{ data: { notificationIds: failures.map(({ id }) => id) } }]);
+    await pushes.add([{ data: { notificationIds: failed.map(({ notification }) => Number(notification.id)) } }]);
   });
   return pushes;
 }

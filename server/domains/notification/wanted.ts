@@ -19,18 +19,18 @@ export function joinSwitches<Query extends PgSelect>(query: Query): Query {
 
 const wasFollowing = sql`${favorites.createdAt} <= ${announcements.occurredAt}`;
 const isNotBooked = sql`${eventPrefs.booked} is not true`;
-const isOn = sql`${events.capacityStatus} <> 'cancelled_event'`;
+const isGoingAhead = sql`${events.capacityStatus} <> 'cancelled_event'`;
 
 // After a delay, a seat that has gone again is no news.
 const isSeatNews = sql`(
   ${events.capacityStatus} = 'available'
-  or ${isOn} and ${announcements.occurredAt} > now() - interval '10 minutes')`;
+  or ${isGoingAhead} and ${announcements.occurredAt} > now() - interval '10 minutes')`;
 
 const opensAtTimeSaid = eq(events.bookingOpensAt, announcements.bookingOpensAt);
 const opensOnDaySaid = sql`
   date_trunc('day', ${events.bookingOpensAt}, 'Asia/Tokyo') = date_trunc('day', ${announcements.bookingOpensAt}, 'Asia/Tokyo')`;
 
-const isCallOffUndone = sql`(${announcements.changes} @> '[{"newValue": "cancelled_event"}]' and ${isOn})`;
+const isCallOffUndone = sql`(${announcements.changes} @> '[{"newValue": "cancelled_event"}]' and ${isGoingAhead})`;
 
 const hasAddedEventOn = sql`cardinality(${announcements.addedEventIds}) > (
   select count(*) from ${eventPrefs} as muted
@@ -44,7 +44,7 @@ export function isWanted(now: Date | Placeholder): SQL {
   const hears = (topic: AlertTopic): SQL => sql`
     ${wasFollowing} and not ${isOver(now)}
     and ${profiles[topic]} and ${eventPrefs.notify} is not false and ${eventPrefs[topic]} is not false`;
-  const hearsReminder = sql`${hears('notifyBooking')} and ${isNotBooked} and ${isOn}`;
+  const hearsReminder = sql`${hears('notifyBooking')} and ${isNotBooked} and ${isGoingAhead}`;
 
   const conditions: Record<NotificationKind, SQL> = {
     seat_opened: sql`${hears('notifySeats')} and ${isNotBooked} and ${isSeatNews}`,
