@@ -77,8 +77,6 @@ const TABLES = `teachers profiles interviews sources events graduating_classes p
   exam_sessions access_routes schools line_stops lines stations timetable_feeds map_layers`.split(/\s+/);
 const GENERATED_ID = /[0-9a-f]{8}-[0-9a-f-]{27}/g;
 
-export type ImportRig = Awaited<ReturnType<typeof openImportRig>>;
-
 /** An in-memory database into which files, given by name and content, are imported. */
 export async function openImportRig() {
   const database = await openEmbeddedDatabase();

@@ -7,7 +7,7 @@ import type { Plan } from './plan';
 import { type Changes, type Row, readImportedValues, saveImportedValues } from './repository';
 import type { Entry } from './table';
 
-export interface MergeRules<Values = Row> extends Identity<Values> {
+interface MergeRules<Values = Row> extends Identity<Values> {
   /** The stored rows that entries can speak of, where the table is too large to read whole. */
   among?: SQL;
   /** Values for a new row whose file gives none. */

@@ -11,7 +11,7 @@ export interface Pair {
 }
 
 /** A looser identity, by which a row that would be new is recognised as a correction of a stored one. */
-export interface Likeness<Values = Row> {
+interface Likeness<Values = Row> {
   of(row: Partial<Values>): unknown[];
   admits?(given: Partial<Values>, stored: Values): boolean;
 }

@@ -4,7 +4,7 @@ import { type Directory, UnknownSchool } from './directory';
 import { type Findings, type Place, messageOf } from './findings';
 import type { Changes } from './repository';
 
-/** An import while it is worked out. No table is written until every file has been read without a problem. */
+/** An import while it is worked out. Its `changes` are written only if no file has a problem. */
 export interface Plan {
   db: Db;
   today: Day;

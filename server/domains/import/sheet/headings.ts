@@ -11,7 +11,7 @@ export interface FigureHeading {
 }
 
 /** One of the table's own headings, as a spelling key. */
-export interface PlainHeading {
+interface PlainHeading {
   word: string;
   /** An aside had to be left out, so a heading without one is preferred. */
   isLoose: boolean;

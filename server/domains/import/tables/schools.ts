@@ -61,8 +61,10 @@ type SchoolEntry = Entry<SchoolRow & { school: string }>;
 /** A row with no id updates the school that it names, which does not take that spelling as its name. */
 async function withIds(entries: readonly SchoolEntry[], plan: Plan): Promise<SchoolEntry[]> {
   const known = new Map<string, Listing>((await plan.db.select().from(schools)).map((row) => [row.id, row]));
-  for (const entry of entries)
+  for (const entry of entries) {
+    // Only a file with positions can add schools, and the other files may name those too.
     if (entry.id && 'lat' in entry && !known.has(entry.id)) known.set(entry.id, { ...entry, id: entry.id });
+  }
   const directory = { ...plan.directory, schools: indexSchools([...known.values()]) };
 
   function withId(entry: SchoolEntry): SchoolEntry {
