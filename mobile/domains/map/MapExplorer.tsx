@@ -1,4 +1,3 @@
-import { BAND_MINUTES } from '@kayoeru/contract/commute';
 import type { Place } from '@kayoeru/contract/geography';
 import type { SearchResults } from '@kayoeru/contract/search';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -7,10 +6,9 @@ import { Badge } from '@/components';
 import { size, space } from '@/tokens';
 import { mapSize } from '@/tokens/map';
 import { type Frame, fitted, revealing, zoomed } from './geometry/camera';
-import { toPoint } from './geometry/plane';
-import { useArea, useReach, useRoute } from './hooks';
+import { useReach, useRoute, useScene } from './hooks';
 import { MapNotice, PartlyLoaded } from './MapNotice';
-import { type Pin, pinsToFrame, strokesOf } from './scene';
+import { type Pin, pinsToFrame } from './scene';
 import { SchoolSheet } from './SchoolSheet';
 import { Surface } from './Surface';
 import type { SurfaceHandle } from './surface-props';
@@ -35,12 +33,11 @@ export function MapExplorer({ station, results, pins, limit, maxTransfers, width
   const chosenId = chosen?.school.id;
   const reach = useReach(maxTransfers);
   const commute = useRoute(chosenId, maxTransfers);
+  const { schools } = results;
+  const scene = useScene({ station, schools, pins, limit, chosenId, reach: reach.data, legs: commute.data?.legs });
+  const { home, route } = scene;
 
   const frame = { width, height, top, bottom: chosen ? sheetHeight : 0 };
-  const home = toPoint(station);
-  const area = useArea(limit, reach.data, results);
-  const band = useArea(limit + BAND_MINUTES, reach.data, results);
-  const route = strokesOf(commute.data?.legs ?? []);
   const overview = fitted([home, ...pinsToFrame(pins)], frame);
 
   const revealChosen = useEffectEvent(() => {
@@ -54,13 +51,7 @@ export function MapExplorer({ station, results, pins, limit, maxTransfers, width
 
   return (
     <>
-      <Surface
-        ref={surface}
-        scene={{ home, pins, area, band, chosenId, route }}
-        frame={frame}
-        firstCamera={overview}
-        onChoose={choose}
-      />
+      <Surface ref={surface} scene={scene} frame={frame} firstCamera={overview} onChoose={choose} />
       {pins.length === 0 ? <MapNotice message={t('noSchools')} top={top} /> : <PartlyLoaded part={reach} top={top} />}
       <View style={styles.overlay}>
         <View style={styles.buttons}>

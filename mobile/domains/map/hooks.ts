@@ -1,12 +1,13 @@
-import type { Commute } from '@kayoeru/contract/commute';
+import { BAND_MINUTES, type Commute, type CommuteLeg } from '@kayoeru/contract/commute';
+import type { Place } from '@kayoeru/contract/geography';
 import type { Reach } from '@kayoeru/contract/map';
-import type { SearchResults } from '@kayoeru/contract/search';
+import type { SchoolSummary } from '@kayoeru/contract/school';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { Remote } from '@/core/network/api';
 import type { Ground } from './drawn/ground';
-import type { Ring } from './geometry/outline';
+import { toPoint } from './geometry/plane';
 import { mapApi } from './repository';
-import { areaWithin } from './scene';
+import { type Scene, areaWithin, strokesOf } from './scene';
 
 /** It is large and seldom changes, so it is loaded once while the app runs. */
 export function useGround(): Remote<Ground> {
@@ -26,8 +27,20 @@ export function useRoute(schoolId: string | undefined, maxTransfers: number | un
   return { data: currentData, error, isFetching, refetch };
 }
 
-/** Outlined afresh only when one of these changes. Empty until the reach is known. */
-export function useArea(limit: number, reach: Reach | undefined, { schools }: SearchResults): Ring[] {
+interface SceneParts extends Pick<Scene, 'pins' | 'chosenId'> {
+  station: Place;
+  schools: readonly SchoolSummary[];
+  limit: number;
+  reach: Reach | undefined;
+  legs: readonly CommuteLeg[] | undefined;
+}
+
+/** Each part is worked out afresh only when what it is made of changes. The areas wait for the reach. */
+export function useScene({ station, schools, pins, limit, reach, chosenId, legs }: SceneParts): Scene {
   'use memo';
-  return reach ? areaWithin(limit, reach.stations, schools) : [];
+  const home = toPoint(station);
+  const area = reach ? areaWithin(limit, reach.stations, schools) : [];
+  const band = reach ? areaWithin(limit + BAND_MINUTES, reach.stations, schools) : [];
+  const route = strokesOf(legs ?? []);
+  return { home, pins, area, band, chosenId, route };
 }

@@ -48,7 +48,7 @@ export function DrawnMap({
         <View collapsable={false} style={styles.map}>
           <View ref={element} role="group" aria-label={t('map')} style={styles.map}>
             <Animated.View style={[StyleSheet.absoluteFill, outer]}>
-              <View style={[StyleSheet.absoluteFill, inner]}>
+              <View style={[styles.layer, inner]}>
                 <View style={styles.canvas}>
                   <Drawing
                     ground={ground.data}
@@ -79,5 +79,7 @@ export function DrawnMap({
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden' },
+  // A browser then moves the painted layer, and does not paint it afresh for each frame.
+  layer: { flex: 1, willChange: 'transform' },
   canvas: { position: 'absolute', left: -OVERSCAN, top: -OVERSCAN, pointerEvents: 'none' },
 });

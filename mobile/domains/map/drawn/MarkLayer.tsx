@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { corner } from '@/tokens';
 import type { Camera, Size } from '../geometry/camera';
 import { HomeFace } from '../marks/HomeFace';
-import { type Box, LAYERS, type Marks, type PinMark, layerOf, overlaps } from '../marks/mark';
+import { type Box, LAYERS, type Marks, type NameMark, type PinMark, layerOf, overlaps } from '../marks/mark';
 import { NameFace } from '../marks/NameFace';
 import { PinFace } from '../marks/PinFace';
 import type { Pin } from '../scene';
@@ -19,39 +19,44 @@ interface Props {
 /** Pins and names, as views over the drawing, so that a screen reader and a keyboard reach them. */
 export function MarkLayer({ marks, camera: { x, y, scale }, view, onPress }: Props): ReactNode {
   const shown = { x: x * scale, y: y * scale, ...view };
-  const onScreen = (box: Box): Box => ({
-    x: box.x - shown.x + view.width / 2,
-    y: box.y - shown.y + view.height / 2,
-    width: box.width,
-    height: box.height,
-  });
+  const hasChosen = marks.pins.some(({ look }) => look === 'chosen');
+  // The whole layer moves, so that a pan leaves each mark as it is.
+  const transform = [{ translateX: view.width / 2 - shown.x }, { translateY: view.height / 2 - shown.y }];
   return (
-    <>
-      {marks.pins.map((mark) => (
+    <View style={[StyleSheet.absoluteFill, { transform }]}>
+      {marks.pins.map(({ pin, ...mark }) => (
         <PinButton
-          key={mark.pin.school.id}
-          {...mark.pin}
-          {...onScreen(mark)}
-          look={mark.look}
+          key={pin.school.id}
+          {...pin}
+          {...mark}
+          isFaint={hasChosen && mark.look === 'dot'}
           isInView={overlaps(mark, shown, -mark.width)}
           onPress={onPress}
         />
       ))}
       {marks.names.map(({ key, ...name }) => (
-        <View key={key} aria-hidden style={[styles.name, placed(onScreen(name))]}>
-          <NameFace {...name} />
-        </View>
+        <Name key={key} {...name} />
       ))}
-      <View style={[styles.home, placed(onScreen(marks.home))]}>
+      <View style={[styles.home, placed(marks.home)]}>
         <HomeFace />
       </View>
-    </>
+    </View>
+  );
+}
+
+function Name({ text, of, x, y, width, height }: Omit<NameMark, 'key'>): ReactNode {
+  return (
+    <View aria-hidden style={[styles.name, placed({ x, y, width, height })]}>
+      <NameFace text={text} of={of} width={width} height={height} />
+    </View>
   );
 }
 
 interface PinProps extends Pin, Box, Pick<PinMark, 'look'>, Pick<Props, 'onPress'> {
   /** Focus on a pin beyond the edge would scroll the map out of its frame. */
   isInView: boolean;
+  /** Dots give way to a route. */
+  isFaint: boolean;
 }
 
 function PinButton({
@@ -60,6 +65,7 @@ function PinButton({
   isFavorite,
   look,
   isInView,
+  isFaint,
   onPress,
   x,
   y,
@@ -78,7 +84,7 @@ function PinButton({
         styles.pin,
         { zIndex: layerOf(look, isInBand) },
         placed({ x, y, width, height }),
-        pressed && styles.pressed,
+        (pressed || isFaint) && styles.faint,
       ]}
     >
       <PinFace school={school} isInBand={isInBand} isFavorite={isFavorite} look={look} />
@@ -94,5 +100,5 @@ const styles = StyleSheet.create({
   pin: { borderRadius: corner.pill },
   name: { zIndex: LAYERS.name, pointerEvents: 'none' },
   home: { zIndex: LAYERS.home, pointerEvents: 'none' },
-  pressed: { opacity: 0.7 },
+  faint: { opacity: 0.45 },
 });

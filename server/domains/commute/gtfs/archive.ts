@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { posix } from 'node:path';
 import { CsvError, parse } from 'csv-parse/sync';
-import { sumBy } from 'es-toolkit';
+import { memoize, sumBy } from 'es-toolkit';
 import { type UnzipFileFilter, type UnzipFileInfo, type Unzipped, unzipSync } from 'fflate';
 import type { z } from 'zod';
 
@@ -22,8 +22,8 @@ const MB = 2 ** 20;
 const LARGEST_ZIP_MB = 64;
 const LARGEST_UNPACKED_MB = 256;
 
-/** Reads a table's rows. An empty cell is undefined, and a table that is left out has no rows. */
-export type Archive = <Row>(table: Table, schema: z.ZodType<Row>) => Row[];
+/** Reads a table's rows, cell by cell. An empty cell is undefined, and a table that is left out has no rows. */
+export type Archive = <Schema extends z.ZodObject>(table: Table, schema: Schema) => z.infer<Schema>[];
 
 export function openArchive(zip: Uint8Array): Archive {
   if (zip.length > LARGEST_ZIP_MB * MB) throw new Error(`The feed is larger than ${LARGEST_ZIP_MB} MB.`);
@@ -66,24 +66,35 @@ function feedFolder(entries: readonly UnzipFileInfo[]): string {
   return found.name.slice(0, -landmark.length);
 }
 
-function readRows<Row>(file: string, bytes: Uint8Array, schema: z.ZodType<Row>): Row[] {
+function readRows<Schema extends z.ZodObject>(file: string, bytes: Uint8Array, schema: Schema): z.infer<Schema>[] {
   if (!isUtf8(bytes)) throw new Error(`${file} is not in UTF-8, as GTFS requires.`);
-  const rows: Row[] = [];
-  let columns: string[] | undefined;
+  const rows: z.infer<Schema>[] = [];
+  let readers: [string, CellReader][] | undefined;
   forEachRecord(file, bytes, (cells, line) => {
-    if (!columns) return void (columns = cells);
-    const fields: Record<string, string | undefined> = {};
-    columns.forEach((column, index) => (fields[column] = cells[index] || undefined));
-    const row = schema.safeParse(fields);
-    if (row.success) return void rows.push(row.data);
-
-    const { path, message } = row.error.issues[0]!;
-    const column = String(path[0]);
-    if (!columns.includes(column)) throw new Error(`${file} has no ${column} column.`);
-    const problem = fields[column] === undefined ? 'is empty' : `"${fields[column]}" ${message}`;
-    throw new Error(`${file}, line ${line}: ${column} ${problem}.`);
+    if (readers) {
+      const row: Record<string, unknown> = {};
+      for (const [column, read] of readers) row[column] = read(cells, line);
+      rows.push(row as z.infer<Schema>);
+    } else {
+      readers = Object.entries(schema.shape).map(([column, field]) => [column, cellReader(file, cells, column, field)]);
+    }
   });
   return rows;
+}
+
+type CellReader = (cells: readonly string[], line: number) => unknown;
+
+function cellReader(file: string, header: readonly string[], column: string, field: z.ZodType): CellReader {
+  const index = header.indexOf(column);
+  // A long table repeats a few thousand ids and times.
+  const check = memoize((text: string | undefined) => field.safeParse(text));
+  return (cells, line) => {
+    const text = (index >= 0 && cells[index]) || undefined;
+    const { data, error } = check(text);
+    if (!error) return data;
+    if (index < 0) throw new Error(`${file} has no ${column} column.`);
+    throw new Error(`${file}, line ${line}: ${column} ${text ? `"${text}" ${error.issues[0]?.message}` : 'is empty'}.`);
+  };
 }
 
 function forEachRecord(file: string, bytes: Uint8Array, visit: (cells: string[], line: number) => undefined): void {

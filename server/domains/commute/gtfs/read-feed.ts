@@ -1,41 +1,20 @@
 import { partition, pick, range } from 'es-toolkit';
-import { z } from 'zod';
 import { MORNING, type Schedule } from '../network/network';
 import { openArchive } from './archive';
 import { type ServiceMorning, readCalendar } from './calendar';
 import type { Feed, FeedTrip } from './feed';
-import { Text } from './fields';
+import { readLines } from './lines';
 import { readStops } from './stops';
 import { type Platforms, platformsUnder, readTransferRules } from './transfers';
 import { type ListedTrip, readTrips } from './trips';
 
 const DAY_MINUTES = 24 * 60;
 
-/** Buses, trolleybuses and coaches, in the basic and the extended route types. */
-const BUS_TYPES = /^(3|11|[278]\d\d)$/;
-
-const RouteRow = z
-  .object({
-    route_id: Text,
-    route_short_name: Text.optional(),
-    route_long_name: Text.optional(),
-    route_type: Text,
-    route_color: Text.regex(/^[0-9a-f]{6}$/i, 'is not a colour such as DA0442').optional(),
-  })
-  .transform((row) => ({
-    id: row.route_id,
-    line: {
-      name: row.route_short_name ?? row.route_long_name ?? row.route_id,
-      color: row.route_color ? `#${row.route_color}` : null,
-      mode: BUS_TYPES.test(row.route_type) ? ('bus' as const) : ('train' as const),
-    },
-  }));
-
 /** Reads a zipped GTFS feed. One that cannot be used throws, naming the file, the line and the cause. */
 export function readFeed(zip: Uint8Array): Feed {
   const archive = openArchive(zip);
-  const routes = archive('routes', RouteRow);
-  const lineOf = new Map(routes.map(({ id }, line) => [id, line]));
+  const lines = readLines(archive);
+  const lineOf = new Map([...lines.keys()].map((id, line) => [id, line]));
   const [linkRules, seatRules] = partition(
     readTransferRules(archive),
     ({ kind }) => kind === 'link' || kind === 'impossible',
@@ -71,7 +50,7 @@ export function readFeed(zip: Uint8Array): Feed {
   const links = platforms.links();
   return {
     platforms: platforms.stops.map((stop) => pick(stop, ['id', 'name', 'lat', 'lng'])),
-    lines: routes.map(({ line }) => line),
+    lines: [...lines.values()],
     trips: [...trips.values()],
     links,
     givesLinks: links.some(

@@ -32,26 +32,24 @@ interface Berth extends Omit<Side, 'stopId'> {
 const KINDS = ['link', 'link', 'link', 'impossible', 'through', 'notThrough'] as const;
 
 const Id = Text.optional();
-const RuleRow = z
-  .object({
-    from_stop_id: Id,
-    to_stop_id: Id,
-    from_route_id: Id,
-    to_route_id: Id,
-    from_trip_id: Id,
-    to_trip_id: Id,
-    transfer_type: Count.refine((type) => type < KINDS.length, 'is not from 0 to 5').default(0),
-    min_transfer_time: Count.optional(),
-  })
-  .transform((row): TransferRule => ({
+const RuleRow = z.object({
+  from_stop_id: Id,
+  to_stop_id: Id,
+  from_route_id: Id,
+  to_route_id: Id,
+  from_trip_id: Id,
+  to_trip_id: Id,
+  transfer_type: Count.refine((type) => type < KINDS.length, 'is not from 0 to 5').default(0),
+  min_transfer_time: Count.optional(),
+});
+
+export function readTransferRules(archive: Archive): TransferRule[] {
+  return archive('transfers', RuleRow).map((row) => ({
     from: { stopId: row.from_stop_id, routeId: row.from_route_id, tripId: row.from_trip_id },
     to: { stopId: row.to_stop_id, routeId: row.to_route_id, tripId: row.to_trip_id },
     kind: KINDS[row.transfer_type]!,
     seconds: row.min_transfer_time,
   }));
-
-export function readTransferRules(archive: Archive): TransferRule[] {
-  return archive('transfers', RuleRow);
 }
 
 export interface Platforms {

@@ -50,21 +50,20 @@ export function readTrips(
 }
 
 function readCalls(archive: Archive, trips: ReadonlyMap<string, ListedTrip>, stops: ReadonlyMap<string, Stop>): void {
-  const CallRow = z
-    .object({
-      trip_id: reference(trips, 'trips.txt'),
-      stop_id: reference(stops, 'stops.txt').optional(),
-      stop_sequence: Count,
-      arrival_time: Seconds.optional(),
-      departure_time: Seconds.optional(),
-      pickup_type: Text.optional(),
-      drop_off_type: Text.optional(),
-      start_pickup_drop_off_window: Text.optional(),
-    })
-    .refine((row) => row.stop_id ?? row.start_pickup_drop_off_window, { path: ['stop_id'] });
+  const CallRow = z.object({
+    trip_id: reference(trips, 'trips.txt'),
+    stop_id: reference(stops, 'stops.txt').optional(),
+    stop_sequence: Count,
+    arrival_time: Seconds.optional(),
+    departure_time: Seconds.optional(),
+    pickup_type: Text.optional(),
+    drop_off_type: Text.optional(),
+    start_pickup_drop_off_window: Text.optional(),
+  });
   for (const row of archive('stop_times', CallRow)) {
     // A call on demand has no time that a commute could count on.
-    if (!row.stop_id || row.start_pickup_drop_off_window) continue;
+    if (row.start_pickup_drop_off_window) continue;
+    if (!row.stop_id) throw new Error(`stop_times.txt: trip "${row.trip_id.id}" has a call with no stop_id.`);
     row.trip_id.calls.push({
       sequence: row.stop_sequence,
       stop: row.stop_id,
