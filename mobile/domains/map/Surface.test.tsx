@@ -3,7 +3,7 @@ import { createRef } from 'react';
 import { Platform } from 'react-native';
 import { renderPart } from '@/test/render';
 import { zoomed } from './geometry/camera';
-import { areaWithin, pinsOf } from './scene';
+import { areasOf, pinsOf } from './scene';
 import { Surface } from './Surface';
 import type { SurfaceHandle } from './surface-props';
 
@@ -45,8 +45,8 @@ async function showMap(keyVariable: string) {
     home,
     pins,
     route,
-    area: areaWithin(40, [], schools),
-    band: areaWithin(50, [], schools),
+    area: areasOf([], schools)(40),
+    band: areasOf([], schools)(50),
     chosenId: 'near',
   };
   const props = { ref: createRef<SurfaceHandle>(), onChoose: jest.fn() };

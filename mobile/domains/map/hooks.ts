@@ -5,9 +5,10 @@ import type { SchoolSummary } from '@kayoeru/contract/school';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { Remote } from '@/core/network/api';
 import type { Ground } from './drawn/ground';
+import type { Ring } from './geometry/outline';
 import { toPoint } from './geometry/plane';
 import { mapApi } from './repository';
-import { type Scene, areaWithin, strokesOf } from './scene';
+import { type Scene, areasOf, strokesOf } from './scene';
 
 /** It is large and seldom changes, so it is loaded once while the app runs. */
 export function useGround(): Remote<Ground> {
@@ -35,12 +36,18 @@ interface SceneParts extends Pick<Scene, 'pins' | 'chosenId'> {
   legs: readonly CommuteLeg[] | undefined;
 }
 
-/** Each part is worked out afresh only when what it is made of changes. The areas wait for the reach. */
+/** Each part is worked out afresh only when what it is made of changes. */
 export function useScene({ station, schools, pins, limit, reach, chosenId, legs }: SceneParts): Scene {
-  'use memo';
+  const areaWithin = useAreas(reach, schools);
   const home = toPoint(station);
-  const area = reach ? areaWithin(limit, reach.stations, schools) : [];
-  const band = reach ? areaWithin(limit + BAND_MINUTES, reach.stations, schools) : [];
+  const area = areaWithin(limit);
+  const band = areaWithin(limit + BAND_MINUTES);
   const route = strokesOf(legs ?? []);
   return { home, pins, area, band, chosenId, route };
+}
+
+/** There are none until the reach is known. */
+function useAreas(reach: Reach | undefined, schools: readonly SchoolSummary[]): (limit: number) => Ring[] {
+  'use memo';
+  return reach ? areasOf(reach.stations, schools) : () => [];
 }

@@ -6,7 +6,7 @@ import type { Point } from './geometry/plane';
 import { encloses } from './geometry/polygons';
 import { layOutMarks } from './marks/layout';
 import { overlaps, pinAt } from './marks/mark';
-import { type Pin, type Scene, areaWithin, pinsOf } from './scene';
+import { type Pin, type Scene, areasOf, pinsOf } from './scene';
 
 const VIEW = { width: 630, height: 1000 };
 
@@ -53,7 +53,7 @@ test('the band holds the schools over the limit by up to ten minutes', () => {
 });
 
 test('an area reaches as far from a station as the minutes that are left allow', () => {
-  const area = areaWithin(40, [{ lat: 35.7, lng: 139.7, minutes: 30 }], []);
+  const area = areasOf([{ lat: 35.7, lng: 139.7, minutes: 30 }], [])(40);
   expect([630, 650].map((x) => covers(area, { x, y: 1 }))).toEqual([true, false]);
 });
 
@@ -64,7 +64,7 @@ test('each area covers all the pins of its class', () => {
       fc.array(fc.record(inCentralTokyo)),
       fc.integer({ min: 10, max: 120 }),
       (schools, stations, limit) => {
-        const [area, band] = [areaWithin(limit, stations, schools), areaWithin(limit + 10, stations, schools)];
+        const [area, band] = [limit, limit + 10].map(areasOf(stations, schools));
         expect(pinsOf(schools, limit, []).filter((pin) => !covers(pin.isInBand ? band : area, pin))).toEqual([]);
       },
     ),

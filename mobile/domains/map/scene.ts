@@ -8,6 +8,7 @@ import {
 import type { StationReach } from '@kayoeru/contract/map';
 import type { SchoolSummary } from '@kayoeru/contract/school';
 import { sortBy } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
 import { type Ring, outlineOf } from './geometry/outline';
 import { type Point, toPoint } from './geometry/plane';
 
@@ -64,21 +65,33 @@ export function pinsToFrame(pins: readonly Pin[]): readonly Pin[] {
   return within.length < FEW_SCHOOLS ? pins : within;
 }
 
-/** Wherever one can be within the limit: at a station or a school, and on foot for the minutes that are left. */
-export function areaWithin(
-  limit: number,
+/**
+ * Outlines wherever one can be within a limit: at a station or a school, and on foot for the minutes that are
+ * left. Outlines are kept, since one limit's band is another's area.
+ */
+export function areasOf(
   stations: readonly StationReach[],
   schools: readonly SchoolSummary[],
-): Ring[] {
-  const walk = (minutes: number): number => (limit - minutes) * METRES_A_MINUTE;
-  return outlineOf([
-    ...stations.map((station) => ({ ...toPoint(station), radius: walk(station.minutes) })),
-    ...schools.flatMap((school) =>
-      school.commute && school.commute.minutes <= limit
-        ? { ...toPoint(school), radius: Math.max(walk(school.commute.minutes), SCHOOL_GROUND_METRES) }
-        : [],
+): (limit: number) => Ring[] {
+  const places = [
+    ...stations.map((station) => ({ point: toPoint(station), minutes: station.minutes, leastRadius: 0 })),
+    ...schools.map((school) => ({
+      point: toPoint(school),
+      minutes: school.commute?.minutes ?? Infinity,
+      leastRadius: SCHOOL_GROUND_METRES,
+    })),
+  ];
+  return memoize((limit: number) =>
+    outlineOf(
+      places
+        .filter(({ minutes }) => minutes <= limit)
+        .map(({ point: { x, y }, minutes, leastRadius }) => ({
+          x,
+          y,
+          radius: Math.max((limit - minutes) * METRES_A_MINUTE, leastRadius),
+        })),
     ),
-  ]);
+  );
 }
 
 export function strokesOf(legs: readonly CommuteLeg[]): Stroke[] {

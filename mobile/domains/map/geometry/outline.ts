@@ -52,34 +52,35 @@ function nudged({ x, y, radius }: Disc, index: number): Disc {
   return { x, y, radius: radius + Math.abs(Math.sin(index + 1)) };
 }
 
-function bareArcs(discs: readonly Disc[], index: number, widest: number): Arc[] {
+function bareArcs(discs: readonly Disc[], index: number, widest: number): readonly Arc[] {
   const disc = discs[index]!;
-  let arcs: Arc[] = [{ disc: index, start: 0, end: TURN, outOf: SEAM, into: SEAM }];
-
-  /** False once the discs on that side are too far off to matter. */
-  function coverBy(otherIndex: number): boolean {
-    const other = discs[otherIndex];
-    if (!other || Math.abs(other.x - disc.x) > disc.radius + widest) return false;
-    const east = other.x - disc.x;
-    const south = other.y - disc.y;
-    const apart = Math.sqrt(east * east + south * south);
-    if (apart + disc.radius <= other.radius) arcs = [];
-    else if (apart < disc.radius + other.radius && apart + other.radius > disc.radius) {
-      const middle = Math.atan2(south, east);
-      const half = Math.acos((apart ** 2 + disc.radius ** 2 - other.radius ** 2) / (2 * apart * disc.radius));
-      // The covered stretch may lie across the seam, so it is taken off a turn later too.
-      arcs = without(arcs, middle - half, middle + half, otherIndex);
-      arcs = without(arcs, middle - half + TURN, middle + half + TURN, otherIndex);
+  const { x, y, radius } = disc;
+  let arcs: readonly Arc[] = [{ disc: index, start: 0, end: TURN, outOf: SEAM, into: SEAM }];
+  // Going outwards, east and west by turns, finishes a disc in the thick of others after a few of them.
+  for (let offset = 1, tooFar = 0; tooFar < 2 && arcs.length > 0; offset = offset > 0 ? -offset : 1 - offset) {
+    const at = index + offset;
+    const other = at >= 0 && at < discs.length ? discs[at] : undefined;
+    if (!other || Math.abs(other.x - x) > radius + widest) tooFar++;
+    else {
+      tooFar = 0;
+      if (Math.abs(other.y - y) < radius + other.radius) arcs = outside(arcs, disc, other, at);
     }
-    return true;
-  }
-
-  // Working outwards on both sides finishes a disc in the thick of others after a few of them.
-  for (let step = 1, hasMore = true; hasMore && arcs.length > 0; step++) {
-    const hasMoreWest = coverBy(index - step);
-    hasMore = coverBy(index + step) || hasMoreWest;
   }
   return arcs;
+}
+
+/** What is left of a disc's arcs outside another disc. */
+function outside(arcs: readonly Arc[], disc: Disc, other: Disc, otherIndex: number): readonly Arc[] {
+  const east = other.x - disc.x;
+  const south = other.y - disc.y;
+  const apart = Math.sqrt(east * east + south * south);
+  if (apart + disc.radius <= other.radius) return [];
+  if (apart >= disc.radius + other.radius || apart + other.radius <= disc.radius) return arcs;
+  const half = Math.acos((apart ** 2 + disc.radius ** 2 - other.radius ** 2) / (2 * apart * disc.radius));
+  const start = (Math.atan2(south, east) - half + TURN) % TURN;
+  const end = start + 2 * half;
+  const left = without(arcs, start, end, otherIndex);
+  return end > TURN ? without(left, start - TURN, end - TURN, otherIndex) : left;
 }
 
 function without(arcs: readonly Arc[], start: number, end: number, cover: number): Arc[] {
