@@ -1,3 +1,4 @@
+import { sitePages } from '@kayoeru/server/domains/crawl/model';
 import type { Page } from '@playwright/test';
 import { at, bell, region, storedSwitches, test } from './support/events';
 import { KEEPS_APP, restartOffline } from './support/offline';
@@ -132,4 +133,26 @@ test('saved events are split by time, show their clashes, and can be subscribed 
   await button(page, 'Revoke the link').click();
   await expect(button(page, 'Create a private link')).toBeVisible();
   expect((await fetch(link)).status).toBe(404);
+});
+
+test('a school that has announced nothing is told from one whose site cannot be read', async ({ server, season }) => {
+  const triedAt = server.clock.now();
+  const read = {
+    url: 'https://school.example/',
+    kind: 'events' as const,
+    isRoot: true,
+    leads: [],
+    doubts: [],
+    eventCount: 0,
+    newsCount: 0,
+    triedAt,
+  };
+  await server.db.insert(sitePages).values([
+    { ...read, schoolId: 'tsukimi', succeededAt: triedAt, failuresInARow: 0, isUnreadable: false },
+    { ...read, schoolId: 'aoino', succeededAt: new Date(at('05-02', '07:00')), failuresInARow: 3, isUnreadable: true },
+  ]);
+  const page = await season.open('/schools/tsukimi?tab=events');
+  await expect(region(page, 'Events')).toHaveText('EventsNo events have been announced.');
+  await page.goto('/schools/aoino?tab=events');
+  await expect(region(page, 'Events')).toContainText(/last updated 2 May 2037.*No coming events are known here/);
 });

@@ -1,11 +1,11 @@
+import { bellOf } from '@kayoeru/dev/testing/followers';
 import type { TestUser } from '@kayoeru/dev/testing/server';
 import type { Page } from '@playwright/test';
 import { at, bell, mainSwitch, region, storedSwitches, test } from './support/events';
 import { KEEPS_APP, restartOffline } from './support/offline';
 import { expect } from './support/test';
 
-const kindsSentTo = async (parent: TestUser) =>
-  (await parent.get('/notifications')).body.notifications.map(({ kind, eventId }: any) => `${kind} ${eventId}`);
+const kindsSentTo = async (parent: TestUser) => (await bellOf(parent)).map(({ kind, eventId }) => `${kind} ${eventId}`);
 const kindSwitch = (page: Page, name: string) => page.getByRole('switch', { name: new RegExp(`^${name}`) });
 
 test('Acceptance check 6: Cancellation push', async ({ season }) => {
@@ -131,15 +131,13 @@ test('a booking date that moves is reminded of on its new day alone', async ({ s
   await season.setTime(at('05-12', '09:00'));
   await server.runJobs();
   await expect(page.getByRole('alert')).toHaveText(/booking opens today学校説明会 · Sat 23 May, 10:00$/);
-  expect(await kindsSentTo(season.parent)).toEqual(['booking_today talk', 'event_changed talk']);
+  expect(await kindsSentTo(season.parent)).toEqual(['event_changed talk', 'booking_today talk']);
 
   await page.goto('/');
   await page.getByRole('button', { name: 'Notifications, 2 unread' }).click();
   await page.getByRole('link', { name: /an event has changed.*New/ }).click();
   await expect(page).toHaveURL('/events/talk');
-  await expect
-    .poll(async () => (await season.parent.get('/notifications')).body.notifications)
-    .toMatchObject([{ read: true }, { read: true }]);
+  await expect.poll(() => bellOf(season.parent)).toMatchObject([{ read: true }, { read: true }]);
 });
 
 test('with permission denied, Settings says so and keeps its switches', async ({ season }) => {

@@ -1,4 +1,3 @@
-import type { PushPayload } from '@kayoeru/contract/push';
 import type { DeviceHost, GatewayRequest } from '@kayoeru/contract/push-device';
 import { addEvent, addSchool } from '@kayoeru/dev/testing/rows';
 import { type TestServer, startTestServer } from '@kayoeru/dev/testing/server';
@@ -57,7 +56,7 @@ async function follower() {
 
 test('a listening device is handed an alert, refreshes its screens and acknowledges it, after a failed request too', async () => {
   const device = await follower();
-  const show = vi.fn((_: PushPayload) => Promise.resolve(true));
+  const show = vi.fn(() => Promise.resolve(true));
   device.failOnce.add('/notifications/feed');
   onTestFinished(createRelayGateway(device.host).onReceive(show));
   await expect.poll(device.host.readCursor).not.toBeNull();

@@ -26,8 +26,8 @@ export function EventAlertsScreen(): ReactNode {
   const schools = useFavorites().data?.map(({ school }) => school) ?? [];
   const { coming } = splitByTime(remote.data ?? [], now);
   const groups = schools
-    .map((school) => ({ key: school.id, school, events: coming.filter(({ schoolId }) => schoolId === school.id) }))
-    .filter(({ events }) => events.length > 0);
+    .map((school) => ({ key: school.id, school, rows: coming.filter(({ schoolId }) => schoolId === school.id) }))
+    .filter(({ rows }) => rows.length > 0);
 
   const settings = <RoundButton icon={Settings} label={t('settings')} onPress={() => router.push('/settings')} />;
   const empty =
@@ -55,7 +55,7 @@ export function EventAlertsScreen(): ReactNode {
           }
           below={<FictionNotice schools={schools} />}
         >
-          {({ school, events }) => <SchoolSwitches school={school} events={events} now={now} />}
+          {({ school, rows }) => <SchoolSwitches school={school} events={rows} now={now} />}
         </GroupList>
       )}
     </Screen>

@@ -9,14 +9,23 @@ interface Props<Group> {
   children: (group: Group) => ReactElement;
 }
 
+const ROWS_A_SCREEN = 8;
+
 /** A page of groups, which are drawn only as they come near the screen. */
-export function GroupList<Group extends { key: string }>({ groups, above, below, children }: Props<Group>): ReactNode {
+export function GroupList<Group extends { key: string; rows: readonly unknown[] }>({
+  groups,
+  above,
+  below,
+  children,
+}: Props<Group>): ReactNode {
+  let screenful = 0;
+  for (let rows = 0; rows < ROWS_A_SCREEN; screenful++) rows += groups[screenful]?.rows.length ?? ROWS_A_SCREEN;
   return (
     <FlatList
       data={groups}
       renderItem={({ item }) => children(item)}
-      initialNumToRender={3}
-      maxToRenderPerBatch={3}
+      initialNumToRender={screenful}
+      maxToRenderPerBatch={screenful}
       windowSize={5}
       ListHeaderComponent={above}
       ListFooterComponent={below}

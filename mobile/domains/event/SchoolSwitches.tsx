@@ -9,8 +9,9 @@ import { useCommonText } from '@/core/text/common';
 import { useFormats } from '@/core/text/format';
 import { defineTexts, useLanguage } from '@/core/text/texts';
 import { showToast } from '@/core/toast';
+import { useProfile } from '../profile/hooks';
 import { SchoolTile } from '../school/SchoolTile';
-import { useAlertSituation, useSwitchChange } from './hooks';
+import { useSwitchChange } from './hooks';
 import { describeOutlook } from './outlook-words';
 import { eventsSwitched } from './repository';
 
@@ -20,7 +21,7 @@ interface Props {
   now: Date;
 }
 
-/** One school's switches, with all on and all off. */
+/** One favourite's switches, with all on and all off. */
 export function SchoolSwitches({ school, events, now }: Props): ReactNode {
   const t = useText();
   const common = useCommonText();
@@ -62,7 +63,8 @@ export function SchoolSwitches({ school, events, now }: Props): ReactNode {
 function EventSwitch({ event, now }: { event: SchoolEvent; now: Date }): ReactNode {
   const { moment } = useFormats();
   const change = useSwitchChange(event);
-  const line = describeOutlook(outlookOf(useAlertSituation(event, now)), now, useLanguage());
+  const outlook = outlookOf({ event, isFavorite: true, categories: useProfile(), now });
+  const line = describeOutlook(outlook, now, useLanguage());
   return (
     <SwitchRow
       bold

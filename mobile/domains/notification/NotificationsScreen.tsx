@@ -34,7 +34,7 @@ export function NotificationsScreen(): ReactNode {
   const remote = useNotifications();
   const newIds = useReadOnSight(remote.data);
   const byDay = groupBy(remote.data ?? [], ({ createdAt }) => dayOf(createdAt));
-  const days = Object.entries(byDay).map(([key, notifications]) => ({ key, notifications }));
+  const days = Object.entries(byDay).map(([key, rows]) => ({ key, rows }));
 
   const switches = <RoundButton icon={Settings2} label={t('switches')} onPress={() => router.push('/event-alerts')} />;
   return (
@@ -43,10 +43,10 @@ export function NotificationsScreen(): ReactNode {
         <Loaded remote={remote}>{() => <Prompt icon={Bell} title={t('empty')} message={t('whatComes')} />}</Loaded>
       ) : (
         <GroupList groups={days} below={<OfflineNotice />}>
-          {({ key: day, notifications }) => (
+          {({ key: day, rows }) => (
             <Section title={day === today ? t('today') : formats.day(day)}>
               <RowGroup>
-                {notifications.map((notification) => (
+                {rows.map((notification) => (
                   <NotificationRow
                     key={notification.id}
                     notification={notification}
