@@ -27,7 +27,7 @@ export function CalendarScreen(): ReactNode {
   const today = dayOf(now);
   const remote = useFavoriteEvents();
   const schools = useFavorites().data?.map(({ school }) => school) ?? [];
-  const [view, setView] = useRemembered(lastView);
+  const [view] = useRemembered(lastView);
   const [chosen, setFilter] = useState(NO_FILTER);
   // A school that is no longer a favourite could not be unticked.
   const filter = { ...chosen, schoolIds: chosen.schoolIds.filter((id) => schools.some((school) => school.id === id)) };
@@ -42,16 +42,12 @@ export function CalendarScreen(): ReactNode {
     );
   }
 
-  const views = [
-    { value: 'month', label: t('month'), icon: CalendarDays },
-    { value: 'agenda', label: t('agenda'), icon: List },
-  ] as const;
   const header = (
     <>
       <TabHeader
         title={t('title')}
         subtitle={remote.data && t('schools', { count: schools.length })}
-        actions={<Segmented label={t('view')} options={views} value={view} onChange={setView} />}
+        actions={<ViewSwitch />}
       />
       <FilterBar schools={schools} filter={filter} onChange={setFilter} />
     </>
@@ -71,15 +67,34 @@ export function CalendarScreen(): ReactNode {
       </Screen>
     );
   }
-  const clear = isFiltering(filter) ? { label: t('clearFilter'), onPress: () => setFilter(NO_FILTER) } : undefined;
-  const noAgenda = (
-    <Prompt icon={CalendarSearch} title={t('empty')} message={t(clear ? 'filtered' : 'whenAdded')} action={clear} />
-  );
+  const clearFilter = isFiltering(filter) ? () => setFilter(NO_FILTER) : undefined;
   return (
     <Screen header={header} onRefresh={remote.refetch}>
-      <Loaded remote={remote}>{() => (view === 'month' ? <MonthView entries={entries} now={now} /> : noAgenda)}</Loaded>
+      <Loaded remote={remote}>
+        {() =>
+          view === 'month' ? <MonthView entries={entries} now={now} /> : <EmptyAgenda onClearFilter={clearFilter} />
+        }
+      </Loaded>
       {notes}
     </Screen>
+  );
+}
+
+function ViewSwitch(): ReactNode {
+  const t = useText();
+  const [view, setView] = useRemembered(lastView);
+  const views = [
+    { value: 'month', label: t('month'), icon: CalendarDays },
+    { value: 'agenda', label: t('agenda'), icon: List },
+  ] as const;
+  return <Segmented label={t('view')} options={views} value={view} onChange={setView} />;
+}
+
+function EmptyAgenda({ onClearFilter }: { onClearFilter?: () => void }): ReactNode {
+  const t = useText();
+  const action = onClearFilter && { label: t('clearFilter'), onPress: onClearFilter };
+  return (
+    <Prompt icon={CalendarSearch} title={t('empty')} message={t(action ? 'filtered' : 'whenAdded')} action={action} />
   );
 }
 

@@ -10,7 +10,8 @@ import { themedStyles } from '@/core/theme/theme';
 import { corner, shadow, space } from '@/tokens';
 import { KIND_LOOKS } from './kind-looks';
 
-const SHOWN_MS = 20_000;
+// It covers the page's head, and the bell on Home keeps what it said.
+const SHOWN_MS = 12_000;
 
 interface Props {
   /** Oldest first. */
