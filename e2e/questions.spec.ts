@@ -3,10 +3,10 @@ import type { TestServer } from '@kayoeru/dev/testing/server';
 import { AN_ANSWER, addTeacher, questionFor } from '@kayoeru/dev/testing/teachers';
 import type { Page } from '@playwright/test';
 import { KEEPS_APP, restartOffline } from './support/offline';
+import { button } from './support/page';
 import { expect, test } from './support/test';
 
 const OFFLINE = 'Offline — try again when connected.';
-const button = (page: Page, name: string) => page.getByRole('button', { name });
 
 async function addPeople(server: TestServer) {
   const home = { homeStationId: (await addStation(server.db)).id };

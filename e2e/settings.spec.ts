@@ -2,11 +2,9 @@ import { addDirectBus, addSchool, addStation } from '@kayoeru/dev/testing/rows';
 import type { TestServer } from '@kayoeru/dev/testing/server';
 import { contactMessages } from '@kayoeru/server/domains/contact/model';
 import { profiles } from '@kayoeru/server/domains/profile/model';
-import type { Page } from '@playwright/test';
+import { button, storedOn } from './support/page';
 import { expect, test } from './support/test';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name });
-const storedOn = (page: Page) => page.evaluate(() => Object.values(localStorage).join());
 const addParent = async (server: TestServer) => server.signIn({ homeStationId: (await addStation(server.db)).id });
 
 test('Acceptance check 12: Contact form', async ({ server, openApp }) => {

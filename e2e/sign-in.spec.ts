@@ -4,10 +4,9 @@ import { readSignInMail } from '@kayoeru/dev/testing/sign-in-mail';
 import { sessions } from '@kayoeru/server/domains/auth/model';
 import { profiles } from '@kayoeru/server/domains/profile/model';
 import { lineStops, lines } from '@kayoeru/server/domains/station/model';
-import type { Page } from '@playwright/test';
+import { button, storedOn } from './support/page';
 import { expect, test } from './support/test';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name });
 
 test('Acceptance check 1: Sign-in and home station', async ({ server, openApp }) => {
   const name = { name: '小川町', kana: 'おがわまち' };
@@ -75,6 +74,7 @@ test("another account's link switches accounts, and leaves nothing of the first"
   const first = await server.signIn({ homeStationId: (await addStation(server.db)).id });
   const page = await openApp(first, '/contact');
   await page.getByLabel('Message').fill('A draft of the first');
+  await expect.poll(() => storedOn(page)).toContain('"role":"parent"');
   await server.stranger.post('/auth/email-link', { email: 'second@kayoeru.test' });
 
   await page.goto(readSignInMail(server.mailbox, 'second@kayoeru.test').link);
@@ -82,7 +82,7 @@ test("another account's link switches accounts, and leaves nothing of the first"
   await button(page, 'Sign in').click();
   await expect(page.getByText('Your home station')).toBeVisible();
   await expect
-    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
+    .poll(() => storedOn(page))
     .not.toMatch(new RegExp(`${first.id}|A draft`));
   await expect.poll(async () => (await first.get('/profile')).status).toBe(401);
 });
@@ -116,7 +116,7 @@ const withGoogle = test.extend({
 
 withGoogle('Google signs in to the account of its address', async ({ server, openApp }) => {
   const parent = await server.signIn({ homeStationId: (await addStation(server.db)).id });
-  const page = await openApp(null);
+  const page = await openApp(null, '/no-such-page');
   const openPopup = async () =>
     (await Promise.all([page.waitForEvent('popup'), button(page, 'Continue with Google').click()]))[0];
 

@@ -65,7 +65,7 @@ function AccountNotice(): ReactNode {
 const useText = defineTexts({
   title: { ja: 'かよえるにログイン', en: 'Sign in to Kayoeru' },
   choose: {
-    ja: 'このままブラウザでログインできます。\nアプリをお使いの方はアプリで開いてください。',
+    ja: 'このままブラウザでログインできます。\nアプリで開くこともできます。',
     en: 'Sign in here in the browser,\nor open the app if you have it.',
   },
   signIn: { ja: 'ログイン', en: 'Sign in' },

@@ -8,13 +8,13 @@ import { useSchoolWord } from '../school/vocabulary';
 
 // The land and its lines run far past the view box, so that they fill a frame of any shape.
 const VIEW_BOX = '0 0 360 280';
-const BAY = 'M900 150H400L352 166L338 196L312 204L304 236L276 250L270 290L236 330V700H900Z';
+const BAY = 'M1200 150H400L352 166L338 196L312 204L304 236L276 250L270 290L236 330V700H1200Z';
 const OTHER_LINES =
   'M-500 60H40L90 10V-400M-500 250H30L70 290V700M190-400V20L230 60H420L480 0H900M330-400V110L290 150V190L220 260V700M-500 130H-40L0 90V-400';
 const AREA =
   'M150 62C176 58 190 76 214 72C246 66 280 62 290 90C300 118 268 136 266 160C264 184 268 210 244 220C220 230 198 216 178 228C158 240 128 250 112 232C98 216 100 204 82 194C60 182 50 160 64 144C78 128 92 126 98 104C104 80 124 66 150 62Z';
 const HOME_LINES = [
-  { tint: 'green', d: 'M-500 170H290L330 130H900' },
+  { tint: 'green', d: 'M-800 170H290L330 130H1200' },
   { tint: 'amber', d: 'M120-400V100L150 130V260L120 290V700' },
   { tint: 'rose', d: 'M-380 700L220 100H270L400-30V-400' },
 ] as const;
@@ -127,7 +127,7 @@ function Label({ variant, text, ...props }: LabelProps): ReactNode {
 const useStyles = themedStyles((palette) => ({
   frame: {
     flexGrow: 1,
-    minHeight: 150,
+    minHeight: 96,
     // It takes the room that a page leaves below its last row.
     marginBottom: space.sm - space.huge,
     borderRadius: corner.sheet,

@@ -1,5 +1,4 @@
-import { SIGN_IN_PATH } from '@kayoeru/contract/auth';
-import { router, usePathname } from 'expo-router';
+import { router, usePathname, useSegments } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { useAppDispatch, useAppSelector, useAppStore } from '@/core/store/hooks';
@@ -17,11 +16,10 @@ export function useNoteWantedPage(): void {
   const store = useAppStore();
   const isRestored = useAppSelector(selectIsRestored);
   const [firstPage] = useState(usePathname());
+  const [needsSignIn] = useState(useSegments()[0] === '(main)');
   useEffect(() => {
-    if (isRestored && !selectToken(store.getState()) && firstPage !== SIGN_IN_PATH) {
-      store.dispatch(wantedPage.set(firstPage));
-    }
-  }, [store, isRestored, firstPage]);
+    if (isRestored && needsSignIn && !selectToken(store.getState())) store.dispatch(wantedPage.set(firstPage));
+  }, [store, isRestored, needsSignIn, firstPage]);
 }
 
 export function useLeaveForWantedPage(isDone: boolean): void {

@@ -60,7 +60,7 @@ const useText = defineTexts({
   example: { ja: '例：過去問はいつから始める？', en: 'When should we start past papers?' },
   body: { ja: '質問の内容（{{min}}文字以上）', en: 'Your question ({{min}} characters or more)' },
   advice: {
-    ja: '学年やいまの状況も添えてください。\nお名前や連絡先は書かないでください。',
+    ja: '学年やいまの状況も添えてください。お名前や連絡先は書かないでください。',
     en: "It helps to give your child's year and how things stand. Leave out names and contact details.",
   },
   send: { ja: '質問を送る', en: 'Send question' },

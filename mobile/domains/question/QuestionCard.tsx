@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Row, Text, Touchable } from '@/components';
 import { space } from '@/tokens';
-import { StatusBadge } from './StatusBadge';
+import { QuestionState } from './QuestionState';
 
 interface Props {
   question: Question;
@@ -17,7 +17,7 @@ export function QuestionCard({ question, note, onPress }: Props): ReactNode {
     <Card padding="none">
       <Touchable onPress={onPress} style={styles.card}>
         <Row>
-          <StatusBadge status={question.status} />
+          <QuestionState status={question.status} />
           <Text variant="caption" tone="muted" grow>
             {note}
           </Text>

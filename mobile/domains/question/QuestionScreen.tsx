@@ -20,8 +20,8 @@ import {
 import { useFormats } from '@/core/text/format';
 import { defineTexts } from '@/core/text/texts';
 import { LinkedText } from './LinkedText';
+import { QuestionState } from './QuestionState';
 import { questionApi } from './repository';
-import { StatusBadge } from './StatusBadge';
 import { TeacherByline } from './TeacherByline';
 
 export function QuestionScreen(): ReactNode {
@@ -50,7 +50,7 @@ function Thread({ question }: { question: Question }): ReactNode {
     <>
       <Column gap="sm">
         <Row>
-          <StatusBadge status={status} />
+          <QuestionState status={status} />
           <Text variant="caption" tone="muted" grow>
             {formats.moment(question.createdAt)}
           </Text>

@@ -5,7 +5,7 @@ import { defineTexts } from '@/core/text/texts';
 
 const TINTS = { open: 'amber', answered: 'green', withdrawn: 'grey' } as const;
 
-export function StatusBadge({ status }: Pick<Question, 'status'>): ReactNode {
+export function QuestionState({ status }: Pick<Question, 'status'>): ReactNode {
   const t = useText();
   return <Badge label={t(status)} tint={TINTS[status]} />;
 }
