@@ -17,6 +17,7 @@ export interface Applicant {
 export type Listing = Omit<SchoolSummary, 'commute'>;
 
 export interface OpenSitting {
+  score: number | null;
   /** The row with this sitting's score. */
   listing: Listing;
   /** The choices of the date filter that find it. Empty for a past season's, whose next date is not known. */
@@ -24,8 +25,13 @@ export interface OpenSitting {
   subjects: ExamSubject[];
 }
 
-/** A school as it stands for one kind of applicant. */
-export interface Prospect {
+type Filtered = 'id' | 'type' | 'gender' | 'prefecture' | 'topUniPassRate' | 'hasReturneeExam';
+
+/**
+ * A school as it stands for one kind of applicant. What a search reads is copied into plain literals,
+ * which V8 reads several times as fast as objects that were built by spreading.
+ */
+export interface Prospect extends Pick<School, Filtered> {
   school: School;
   /** Highest score first. A school with no sitting for the applicant has one of which only the score may be known. */
   sittings: OpenSitting[];
@@ -45,17 +51,23 @@ export function prospectOf(school: School, { scale, sex, returnee }: Applicant, 
 
   const firstExamDate = open.find((sitting) => !sitting.returnee && isCurrent(sitting))?.date ?? null;
   const unrated: Listing = { ...pick(school, LISTED), firstExamDate, score: null, scoreSource: null };
-  const listingWith = (rating: Rating | null): Listing =>
-    rating ? { ...unrated, score: rating.score, scoreSource: rating.source } : unrated;
+  const openSitting = (rating: Rating | null, dates: ExamDateChoice[], subjects: ExamSubject[]): OpenSitting => ({
+    score: rating?.score ?? null,
+    listing: rating ? { ...unrated, score: rating.score, scoreSource: rating.source } : unrated,
+    dates,
+    subjects,
+  });
 
-  const known = open.map((sitting) => ({
-    listing: listingWith(ratingOf(sitting, scale) ?? fallback),
-    dates: isCurrent(sitting) ? [sitting.date, choiceOf(sitting.date)] : [],
-    subjects: sitting.subjects,
-  }));
-  const sittings = known.length > 0 ? known : [{ listing: listingWith(fallback), dates: [], subjects: [] }];
-  sittings.sort((a, b) => (b.listing.score ?? 0) - (a.listing.score ?? 0));
-  return { school, sittings, highest: sittings[0]?.listing ?? unrated, unrated };
+  const known = open.map((sitting) => {
+    const dates = isCurrent(sitting) ? [sitting.date, choiceOf(sitting.date)] : [];
+    return openSitting(ratingOf(sitting, scale) ?? fallback, dates, sitting.subjects);
+  });
+  const sittings = known.length > 0 ? known : [openSitting(fallback, [], [])];
+  sittings.sort((a, b) => (b.score ?? 0) - (a.score ?? 0));
+  const highest = sittings[0]?.listing ?? unrated;
+
+  const { id, type, gender, prefecture, topUniPassRate, hasReturneeExam } = school;
+  return { id, type, gender, prefecture, topUniPassRate, hasReturneeExam, sittings, school, highest, unrated };
 }
 
 function ratingOf({ scores, date, slot, label, sex, returnee }: ExamSession, scale: ScoreScale): Rating | null {

@@ -10,8 +10,12 @@ import { encodeFindings } from '../search/encode';
 import { limitsCommute } from '../search/filters';
 import type { SchoolService } from './service';
 
-// Rows are so alike that the lightest setting still shrinks them eightfold, in a third of the time.
-const LIGHT_COMPRESSION = { zlibOptions: { level: 1 }, brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } } };
+// Rows are so alike that the lightest settings shrink them eightfold, in less time than setting up a stream takes.
+const LIGHT_COMPRESSION = {
+  zlibOptions: { level: 1 },
+  brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 0 } },
+  syncThreshold: 256 * 1024,
+};
 
 export function schoolRoutes(api: Api, schools: SchoolService): void {
   api.get(

@@ -15,7 +15,7 @@ import type { CommutesFrom } from '../commute/service';
 import type { Catalogue } from '../school/catalogue';
 import type { Listing } from '../school/prospect';
 import type { School } from '../school/school';
-import { judgeFacts, judgeSittings, reachOf } from './filters';
+import { commuteFilter, factsFilter, sittingsFilter } from './filters';
 import { FAILS, MEETS, both } from './verdict';
 
 /** Whose search it is. */
@@ -28,7 +28,18 @@ export interface Searcher {
 export interface Match {
   listing: Listing;
   commute: CommuteSummary | null;
+  /** What it is sorted by. */
+  score: number;
+  minutes: number;
 }
+
+const UNRATED = 0;
+const NO_ROUTE = LONGEST_COMMUTE + 1;
+
+const ORDERS: Record<SearchSort, (a: Match, b: Match) => number> = {
+  score: (a, b) => b.score - a.score || a.minutes - b.minutes,
+  commute: (a, b) => a.minutes - b.minutes || b.score - a.score,
+};
 
 export type Findings = Omit<SearchResults, 'schools' | 'band'> & Record<'schools' | 'band', Match[]>;
 
@@ -56,20 +67,24 @@ type Sifted = Record<'sure' | 'unknown', Found>;
 
 function sift(catalogue: Catalogue, searcher: Searcher, query: SchoolQuery, named: ReadonlySet<School>): Sifted {
   const { scale, sex, commutes } = searcher;
+  const { q, returnee = false, maxTransfers = MOST_TRANSFERS } = query;
   const sure: Found = { within: [], band: [] };
   const unknown: Found = { within: [], band: [] };
+  const judgeFacts = factsFilter(query);
+  const judgeSittings = sittingsFilter(query);
+  const reachOf = commuteFilter(query);
 
-  for (const prospect of catalogue.prospectsFor({ scale, sex, returnee: query.returnee ?? false }).values()) {
-    const { school } = prospect;
-    const facts = query.q && !named.has(school) ? FAILS : judgeFacts(school, query);
+  for (const prospect of catalogue.prospectsFor({ scale, sex, returnee }).values()) {
+    const facts = q && !named.has(prospect.school) ? FAILS : judgeFacts(prospect);
     if (facts === FAILS) continue;
-    const { verdict, listing } = judgeSittings(prospect, query);
+    const { verdict, best } = judgeSittings(prospect.sittings);
     if (verdict === FAILS) continue;
-    const commute = commutes.summaryTo(school.id, query.maxTransfers ?? MOST_TRANSFERS);
-    const reach = reachOf(commute, query);
+    const commute = commutes.summaryTo(prospect.id, maxTransfers);
+    const reach = reachOf(commute);
     if (reach === 'beyond') continue;
     const found = both(facts, verdict) === MEETS ? sure : unknown;
-    found[reach].push({ listing, commute });
+    const listing = best?.listing ?? prospect.unrated;
+    found[reach].push({ listing, commute, score: best?.score ?? UNRATED, minutes: commute?.minutes ?? NO_ROUTE });
   }
   return { sure, unknown };
 }
@@ -88,14 +103,3 @@ function bestRelaxation(
   const best = maxBy(relaxations, ({ count }) => count);
   return best?.count ? best : null;
 }
-
-type Order = (a: Match, b: Match) => number;
-
-const NO_ROUTE = LONGEST_COMMUTE + 1;
-const byScore: Order = (a, b) => (b.listing.score ?? 0) - (a.listing.score ?? 0);
-const byMinutes: Order = (a, b) => (a.commute?.minutes ?? NO_ROUTE) - (b.commute?.minutes ?? NO_ROUTE);
-
-const ORDERS: Record<SearchSort, Order> = {
-  score: (a, b) => byScore(a, b) || byMinutes(a, b),
-  commute: (a, b) => byMinutes(a, b) || byScore(a, b),
-};
