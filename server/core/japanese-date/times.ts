@@ -1,5 +1,5 @@
 import { type ClockTime, toClockTime } from '@kayoeru/contract/time';
-import type { Span } from './plain-text';
+import { type Span, matchesOf } from './plain-text';
 
 export interface TimeMention extends Span {
   from: ClockTime;
@@ -16,7 +16,8 @@ const END_OF_DAY = 24 * 60;
 /** Every time of day, or range of times, in a text that `toPlainText` has prepared. */
 export function findTimes(text: string): TimeMention[] {
   const mentions: TimeMention[] = [];
-  for (const match of text.matchAll(TIME)) {
+  if (!/[:時午]/.test(text)) return mentions;
+  for (const match of matchesOf(TIME, text)) {
     const minutes = minutesOf(match.groups ?? {});
     if (minutes === null) continue;
     const time = toClockTime(minutes);

@@ -1,5 +1,5 @@
 import { DAY_MS, type Day } from '@kayoeru/contract/time';
-import { minBy } from 'es-toolkit';
+import { inRange, minBy } from 'es-toolkit';
 
 /** What settles the year of a date that is written without one. */
 export interface DateSetting {
@@ -64,19 +64,23 @@ function dayInSchoolYear(schoolYear: number, written: WrittenDate): Day | null {
 }
 
 function dayWithin(written: WrittenDate, anchor: Day, least: number, most: number): Day | null {
-  const year = Number(anchor.slice(0, 4));
-  const fitting = [year - 2, year - 1, year, year + 1]
-    .map((each) => dayIn(each, written))
-    .filter((day) => day !== null)
-    .map((day) => ({ day, distance: daysBetween(anchor, day) }))
-    .filter(({ distance }) => distance >= least && distance <= most);
-  return minBy(fitting, ({ distance }) => Math.abs(distance))?.day ?? null;
+  const [year, anchorTime] = [Number(anchor.slice(0, 4)), Date.parse(anchor)];
+  const distanceIn = (each: number): number => (Date.UTC(each, written.month - 1, written.date) - anchorTime) / DAY_MS;
+  const years = [year - 2, year - 1, year, year + 1].filter(
+    (each) => inRange(distanceIn(each), least, most + 1) && existsIn(each, written),
+  );
+  const nearest = minBy(years, (each) => Math.abs(distanceIn(each)));
+  return nearest === undefined ? null : dayIn(nearest, written);
 }
 
-function dayIn(year: number, { month, date, weekday }: WrittenDate): Day | null {
+function existsIn(year: number, { month, date, weekday }: WrittenDate): boolean {
   const midnight = new Date(Date.UTC(year, month - 1, date));
-  if (midnight.getUTCMonth() !== month - 1 || (weekday !== undefined && midnight.getUTCDay() !== weekday)) return null;
-  return `${year}-${String(month).padStart(2, '0')}-${String(date).padStart(2, '0')}`;
+  return midnight.getUTCMonth() === month - 1 && (weekday === undefined || midnight.getUTCDay() === weekday);
+}
+
+function dayIn(year: number, written: WrittenDate): Day | null {
+  if (!existsIn(year, written)) return null;
+  return `${year}-${String(written.month).padStart(2, '0')}-${String(written.date).padStart(2, '0')}`;
 }
 
 export function daysBetween(from: Day, to: Day): number {

@@ -2,10 +2,10 @@ import { type Day, dayOf } from '@kayoeru/contract/time';
 import { countBy, sumBy, uniqBy } from 'es-toolkit';
 import { toPlainText } from '../../core/japanese-date/plain-text';
 import { daysBetween } from '../../core/japanese-date/year';
-import { NEWS_HEADING } from '../page/posts';
 import { type Link, type Reading, resolveLink } from '../page/reading';
 import { isForOthers, publicOf } from '../page/wording/audience';
 import { namesEvent } from '../page/wording/names';
+import { NEWS_HEADING } from '../page/wording/news';
 import { addressKey, siteOf } from './address';
 import type { Lead, PageKind } from './model';
 

@@ -43,6 +43,7 @@ export function textOf(block: Block): string {
 /** A block's lines as one. */
 export function joinLines(block: Block, marks: Partial<Line> = {}): Line {
   const lines = linesOf(block);
+  if (lines[0] && lines.length === 1) return { ...lines[0], rank: marks.rank, role: marks.role };
   return {
     text: lines.map(({ text }) => text).join(' '),
     written: lines.map(({ written }) => written).join(' '),

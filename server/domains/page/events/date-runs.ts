@@ -72,7 +72,7 @@ function meaningOf(
 ): Meaning {
   const isUnrelated =
     UNRELATED_BEFORE.test(before) || (UNRELATED_AFTER.test(after) && !/会|祭/.test(after.slice(0, 12)));
-  if (field === 'unrelated' || SPARE_DAY.test(before) || /^ ?(?:更新|現在|追記)/.test(after)) return 'unrelated';
+  if (field === 'title' || SPARE_DAY.test(before) || /^ ?(?:更新|現在|追記)/.test(after)) return 'unrelated';
   if (isUnrelated && !namesEvent(before.slice(-8))) return 'unrelated';
   if (field === 'former' || FORMER_AFTER.test(after) || (previous && /(?:当初|旧)[^、]{0,4}$/.test(before)))
     return 'former';

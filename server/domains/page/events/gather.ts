@@ -60,31 +60,25 @@ function generalDetails(sections: Section[], dateCount: number): Details {
 }
 
 /** Under an event's own title, another name in passing, as in 終了後に個別相談会を行います, starts no new event. */
-function setAsideMentions(facts: Fact[], { title }: Scope): Fact[] {
+function setAsideMentions(facts: Fact[], scope: Scope): Fact[] {
   const lastDate = facts.findLastIndex(isDated);
-  const firstName = facts.findIndex((fact) => fact.kind === 'heading' && fact.name && fact.footing !== 'mentioned');
-  const isTitled = title !== undefined && !title.isShared && !title.isBroad;
-  if (lastDate < 0) return facts;
+  if (lastDate < 0 || facts.some((fact) => fact.kind === 'heading' && fact.rank < NAME_RANK)) return facts;
+  let isNamed = hasOwnTitle(scope);
   return facts.map((fact, index) => {
-    if (fact.kind !== 'heading' || fact.rank < NAME_RANK || fact.footing === 'stated') return fact;
-    const isInPassing =
-      fact.footing === 'mentioned'
-        ? isTitled ||
-          index > lastDate ||
-          (firstName >= 0 &&
-            firstName < index &&
-            facts[firstName]?.kind === 'heading' &&
-            rankOf(facts[firstName]) >= NAME_RANK)
-        : isTitled && index > lastDate && fact.name !== undefined;
-    const isUnderLaterHeading = facts.some(
-      (other, at) => at < index && other.kind === 'heading' && other.rank < NAME_RANK,
-    );
-    return isInPassing && !isUnderLaterHeading ? groupOf([fact]) : fact;
+    if (fact.kind !== 'heading' || fact.footing === 'stated') return fact;
+    if (fact.footing === 'mentioned') return isNamed || index > lastDate ? groupOf([fact]) : fact;
+    isNamed ||= fact.name !== undefined;
+    return fact.name && index > lastDate && hasOwnTitle(scope) ? groupOf([fact]) : fact;
   });
 }
 
+function hasOwnTitle({ title }: Scope): boolean {
+  return title !== undefined && !title.isShared && !title.isBroad;
+}
+
 /** Whether each entry gives its date and then its name, as cards and many lists do. */
-function datesComeFirst(facts: Fact[], rank: number, { title }: Scope): boolean {
+function datesComeFirst(facts: Fact[], rank: number, scope: Scope): boolean {
+  // H is a heading, D a date that needs a name, and X an entry that is complete.
   const order = facts
     .map((fact) => {
       if (fact.kind === 'heading') return fact.rank === rank ? 'H' : '';
@@ -92,7 +86,7 @@ function datesComeFirst(facts: Fact[], rank: number, { title }: Scope): boolean 
       return rankOf(fact) > Math.max(rank, NAME_RANK) && dateCountOf(fact) <= MOST_DATES_BEFORE_NAME ? 'D' : 'X';
     })
     .join('');
-  const isSubheading = rank < NAME_RANK && title !== undefined && !title.isShared && !title.isBroad;
+  const isSubheading = rank < NAME_RANK && hasOwnTitle(scope);
   if (/^D+H+$/.test(order)) return rank >= NAME_RANK || (!isSubheading && order.endsWith('DH'));
   return order.startsWith('D') && order.endsWith('DH') && !order.includes('X');
 }

@@ -7,6 +7,7 @@ import { BOOKING_WORD, type Clause, type Field } from '../wording/labels';
 import { type DateRun, findDateRuns } from './date-runs';
 import { type Details, type Fact, factsOf } from './facts';
 import { type Placed, isProse, readProse } from './prose';
+import { startingTimes } from './starting-times';
 import { readValue } from './value';
 
 /** What the lines so far have settled. */
@@ -17,6 +18,7 @@ export interface SentenceSetting extends DateSetting {
 }
 
 const MENTIONS_BOOKING = new RegExp(`${BOOKING_WORD}|(?:開催|実施)日?の?.{1,6}前.{0,16}(?:から|より)`);
+const FOR_ALL = /各[回日]|いずれも|両日|全日程/;
 const TIMED_FIELDS = new Set<Field | undefined>([undefined, 'when', 'title', 'round']);
 
 /** The facts of one sentence or labelled value, in the order in which it gives them. */
@@ -28,27 +30,31 @@ export function readSentence(clause: Clause, setting: SentenceSetting): Fact[] {
   const runs = hasFigures ? findDateRuns(clause, times, setting) : [];
   if (field === 'end' && times[0]) return factsOf({ until: times[0].from });
 
-  const isDated = runs.some(({ meaning }) => meaning === 'held');
-  const words = isProse(clause) ? readProse(clause, runs) : readBetween(clause, [...runs, ...times], isDated);
+  const lastHeld = runs.findLast(({ meaning }) => meaning === 'held');
+  const placed = isProse(clause)
+    ? readProse(clause, runs)
+    : readBetween(clause, [...runs, ...times], lastHeld !== undefined);
   const isDescribed =
-    !isDated && words.some(({ fact }) => fact.kind === 'heading' || (fact.kind === 'details' && fact.details.topic));
-  const slots = (TIMED_FIELDS.has(field) ? startingTimes(text, times, runs) : []).map(
-    ({ start, from, until }): Placed => ({
-      start,
-      fact: { kind: 'details', details: { slots: [{ from, until, isDescribed, details: {} }] } },
-    }),
-  );
-  const dates = runs.flatMap((run) => readRun(run, clause, setting).map((fact) => ({ start: run.start, fact })));
-  // What follows 各回 or いずれも holds for every date, so it goes before them all.
-  const forAll = runs.length > 1 ? text.search(/各[回日]|いずれも|両日|全日程/) : -1;
-  const placeOf = ({ start, fact }: Placed): number =>
-    forAll > 0 && start >= forAll && fact.kind === 'details' ? -2 : start;
-  const facts = [...words, ...slots, ...dates].sort((a, b) => placeOf(a) - placeOf(b)).map(({ fact }) => fact);
+    !lastHeld && placed.some(({ fact }) => fact.kind === 'heading' || (fact.kind === 'details' && fact.details.topic));
+  for (const { start, from, until } of TIMED_FIELDS.has(field) ? startingTimes(text, times, runs) : []) {
+    placed.push({ start, fact: { kind: 'details', details: { slots: [{ from, until, isDescribed, details: {} }] } } });
+  }
+  for (const run of runs) {
+    for (const fact of readRun(run, clause, setting)) placed.push({ start: run.start, fact });
+  }
+  const facts = inOrder(placed, runs.length > 1 ? text.search(FOR_ALL) : -1);
 
   const isAboutBooking = field === 'booking' || field === 'deadline' || MENTIONS_BOOKING.test(text);
-  if (!isAboutBooking) return facts;
-  const wording = text.slice(runs.findLast(({ meaning }) => meaning === 'held')?.end);
-  return [...facts, ...factsOf(readBookingWords(wording, field === 'deadline'))];
+  if (isAboutBooking) facts.push(...factsOf(readBookingWords(text.slice(lastHeld?.end), field === 'deadline')));
+  return facts;
+}
+
+/** Details from `forAll` on hold for every date, so they go before them all. */
+function inOrder(placed: Placed[], forAll: number): Fact[] {
+  const placeOf = ({ start, fact }: Placed): number =>
+    forAll > 0 && start >= forAll && fact.kind === 'details' ? -2 : start;
+  if (placed.length > 1) placed.sort((a, b) => placeOf(a) - placeOf(b));
+  return placed.map(({ fact }) => fact);
 }
 
 /** Reads the words that stand between a text's dates and times. */
@@ -61,41 +67,6 @@ function readBetween({ text, field }: Clause, spans: Span[], isDated: boolean): 
     start = Math.max(start, span.end);
   }
   return placed;
-}
-
-const DOORS = '(?:受け?付け?(?![中終])|開場|開門|集合|入場|最終)';
-const DOORS_BEFORE = new RegExp(`${DOORS}(?:開始|時間|終了)?[はを: ]{0,2}$|終了(?:予定)?[は: ]{0,2}$`);
-const DOORS_AFTER = new RegExp(`^ ?(?:～|より|から|に)? ?${DOORS}|^(?:頃|ごろ)?(?:に?終了|まで)`);
-const OFFICE_HOURS = /平日|月～|電話|tel|窓口|事務|バス|発$/i;
-
-/** Leaves out when doors open, office hours, and the times of dates that are not the event's. */
-function startingTimes(text: string, times: TimeMention[], runs: DateRun[]): TimeMention[] {
-  if (times.length === 0) return times;
-  const isDated = runs.some(({ meaning }) => meaning === 'held');
-  if (
-    !isDated &&
-    (runs.length > 0 ||
-      OFFICE_HOURS.test(text) ||
-      /[日間月]前|前[日月]|(?:予約|申し?込み?)(?:受付)?(?:は|開始)/.test(text))
-  )
-    return [];
-  // In 13:30 受付 14:00 開始, the word belongs to the time before it.
-  let isWordTaken = false;
-  return times.filter((time, index) => {
-    const next = times[index + 1];
-    const before = text.slice(times[index - 1]?.end, time.start);
-    const after = text.slice(time.end, next?.start);
-    const isLabelled = !isWordTaken && DOORS_BEFORE.test(before);
-    isWordTaken = !isLabelled && DOORS_AFTER.test(after) && (next ? next.from > time.from : time.until === null);
-    const isOfOtherDate = runs.some((run) => run.meaning !== 'held' && run.start <= time.start && time.end <= run.end);
-    return (
-      !isLabelled &&
-      !isWordTaken &&
-      !isOfOtherDate &&
-      !(next && /[→⇒]/.test(after)) &&
-      !/前[日の].{0,5}$/.test(before.replace('午前', ''))
-    );
-  });
 }
 
 function readRun({ dates, meaning }: DateRun, { text, field }: Clause, setting: SentenceSetting): Fact[] {

@@ -1,12 +1,23 @@
-import type { Element } from 'domhandler';
+import { type AnyNode, type Element, isTag } from 'domhandler';
 import { textContent } from 'domutils';
 import { LRUCache } from 'lru-cache';
 import { toPlainText } from '../../../core/japanese-date/plain-text';
 import { readSeats } from '../wording/seats';
 
-/** How an element appears to a visitor, as far as its name and classes tell. */
+/** How an element appears to a visitor, as far as its name and classes tell. A number is a heading's rank. */
 export type Look =
-  'hidden' | 'inline' | 'struck' | 'block' | 'heading' | 'title' | 'term' | 'tag' | 'news' | 'high-school';
+  | 'hidden'
+  | 'inline'
+  | 'struck'
+  | 'block'
+  | number
+  | 'definitions'
+  | 'preformatted'
+  | 'title'
+  | 'term'
+  | 'tag'
+  | 'news'
+  | 'high-school';
 
 const NAMES: [Look, string][] = [
   ['hidden', 'head title script style template noscript svg select textarea nav rt rp iframe noframes'],
@@ -15,7 +26,9 @@ const NAMES: [Look, string][] = [
     'a span b strong em i u font small big sup sub mark time label abbr ruby rb ins br img wbr picture nobr code',
   ],
   ['struck', 'del s strike'],
-  ['heading', 'h1 h2 h3 h4 h5 h6'],
+  ...[1, 2, 3, 4, 5, 6].map((rank): [Look, string] => [rank, `h${rank}`]),
+  ['definitions', 'dl'],
+  ['preformatted', 'pre'],
   ['title', 'caption summary legend'],
   ['term', 'dt'],
 ];
@@ -38,21 +51,35 @@ const looksOfClasses = new LRUCache<string, Look | 'plain'>({
   memoMethod: (classes) => CLASSES.find(([, pattern]) => pattern.test(classes))?.[0] ?? 'plain',
 });
 
-export function lookOf({ name, attribs, parent, children }: Element): Look {
+export function lookOf(element: Element): Look {
+  const { name, attribs } = element;
   const look = LOOK_BY_NAME.get(name) ?? 'block';
-  if (name === 'footer' && parent && 'name' in parent && parent.name === 'body') return 'hidden';
+  if (isOutOfSight(element)) return 'hidden';
+  if (look === 'inline' && attribs.style?.includes('line-through')) return 'struck';
+
+  const classes = attribs.id ? `${attribs.class ?? ''} ${attribs.id}` : attribs.class;
+  if (!classes || (look !== 'block' && look !== 'inline') || name === 'body' || name === 'html') return look;
+  const styled = looksOfClasses.memo(classes);
+  const needsBlock = styled === 'news' || styled === 'high-school';
+  return styled === 'plain' || (needsBlock && look === 'inline') ? look : styled;
+}
+
+const LONGEST_NOTICE = 100;
+
+function isOutOfSight({ name, attribs, parent, children }: Element): boolean {
+  if (name === 'footer') return parent !== null && isTag(parent) && parent.name === 'body';
+  if (name === 'ul' && isMenu(children)) return true;
+  const isHidden =
+    attribs.hidden !== undefined || (attribs.style !== undefined && /display: ?none/.test(attribs.style));
   // A large hidden part is a tab or a fold that a tap opens. A small one is a notice that is switched off.
-  if (
-    ('hidden' in attribs || (attribs.style && /display: ?none/.test(attribs.style))) &&
-    !attribs.id &&
-    children.length <= 3
-  )
-    return 'hidden';
-  if (attribs.style?.includes('line-through') && look === 'inline') return 'struck';
-  if ((look !== 'block' && look !== 'inline') || name === 'body' || name === 'html' || !(attribs.class ?? attribs.id))
-    return look;
-  const styled = looksOfClasses.memo(attribs.id ? `${attribs.class ?? ''} ${attribs.id}` : (attribs.class ?? ''));
-  return styled === 'plain' || (look === 'inline' && (styled === 'news' || styled === 'high-school')) ? look : styled;
+  return isHidden && !attribs.id && name !== 'dd' && textContent(children).trim().length <= LONGEST_NOTICE;
+}
+
+/** A list of nothing but links, with no date and no way to book. */
+function isMenu(nodes: AnyNode[]): boolean {
+  const items = nodes.filter(isTag);
+  const isAllLinks = items.length > 3 && items.every(({ children }) => children.find(isTag)?.name === 'a');
+  return isAllLinks && !/[\d０-９]|予約|申/.test(textContent(items));
 }
 
 const FIGURES = /\d[月/:時日]/;

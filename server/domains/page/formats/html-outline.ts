@@ -2,8 +2,9 @@ import { type AnyNode, type Element, isTag, isText } from 'domhandler';
 import { type Block, type Line, STYLED_RANK, isLine, joinLines, lineOf, linesOf } from '../outline';
 import type { Link } from '../reading';
 import { fieldOfLabel } from '../wording/labels';
-import { type Cell, type Grid, readBlocksAsGrid, readGrid } from './grid';
+import { readBlocksAsGrid } from './grid';
 import { type Look, isReplaced, lookOf } from './html-look';
+import { readTable } from './html-table';
 
 /** The blocks of one element so far, and the line that is being written. */
 interface Flow {
@@ -22,8 +23,6 @@ interface Within {
 
 const MID_SENTENCE = /[、をにはがの]/;
 const DEEPEST = 400;
-const MOST_LINES_REPEATED = 10;
-const WIDEST_TABLE = 40;
 const LONGEST_HEADING = 80;
 
 /** What a visitor sees of some HTML, as lines in their groups. */
@@ -42,7 +41,7 @@ function write(nodes: readonly AnyNode[], flow: Flow, within: Within): void {
   }
 }
 
-function addText(flow: Flow, text: string, link: Link | undefined): void {
+function addText(flow: Flow, text: string, link?: Link): void {
   if (flow.text === '' && text.trim() === '') return;
   flow.text += text;
   if (!link) return;
@@ -52,51 +51,53 @@ function addText(flow: Flow, text: string, link: Link | undefined): void {
 
 function writeElement(element: Element, flow: Flow, within: Within): void {
   const look = lookOf(element);
-  const { name, attribs, children, prev } = element;
+  const { name, attribs } = element;
   if (look === 'hidden' || (look === 'struck' && isReplaced(element))) return;
-  if (name === 'br') return MID_SENTENCE.test(flow.text.trimEnd().slice(-1)) ? undefined : endLine(flow);
+  if (name === 'br') return endsMidSentence(element.prev) ? undefined : endLine(flow);
+  // A button that is only a picture still needs a line to carry its link.
   if (name === 'img') return addText(flow, ` ${attribs.alt || (within.link ? '・' : '')} `, within.link);
   if (name === 'a' && attribs.href) within.link = { href: attribs.href.trim(), text: '', kind: 'anchor' };
+  if (look === 'inline' || look === 'struck') return writeInline(element, flow, within);
 
-  if (look === 'inline' || look === 'struck') {
-    // Styled neighbours are set apart on screen, though nothing parts them in the source.
-    const gap =
-      name === 'time' ||
-      name === 'a' ||
-      (attribs.class && !(prev && isTag(prev) && prev.attribs.class === attribs.class))
-        ? ' '
-        : '';
-    addText(flow, gap, undefined);
-    const start = flow.text.length;
-    write(children, flow, within);
-    if (name === 'b' || name === 'strong') flow.boldLength += flow.text.length - start;
-    const isLabel = start === 0 && flow.text.length <= 6 && fieldOfLabel(flow.text, false);
-    if (name === 'time' || isLabel) addText(flow, ' ', undefined);
-    return;
-  }
   endLine(flow);
-  addBlock(flow, blockOf(element, look, within));
+  if (name === 'table')
+    addBlock(
+      flow,
+      readTable(element, (nodes) => outlineOf(nodes, within)),
+    );
+  else addBlock(flow, shape(outlineOf(element.children, within), look));
 }
 
-function blockOf(element: Element, look: Look, within: Within): Block {
-  if (element.name === 'table') return readTable(element, within);
-  const blocks = outlineOf(element.children, within);
+function endsMidSentence(node: AnyNode | null): boolean {
+  return node !== null && isText(node) && MID_SENTENCE.test(node.data.trimEnd().slice(-1));
+}
+
+/** Styles set neighbours apart on screen, though nothing parts them in the source. */
+function writeInline({ name, attribs, children, prev }: Element, flow: Flow, within: Within): void {
+  const hasOwnStyle = attribs.class && !(prev && isTag(prev) && prev.attribs.class === attribs.class);
+  if (name === 'time' || name === 'a' || hasOwnStyle) addText(flow, ' ');
+  const start = flow.text.length;
+  write(children, flow, within);
+  if (name === 'b' || name === 'strong') flow.boldLength += flow.text.length - start;
+  const isLabel = start === 0 && flow.text.length <= 6 && fieldOfLabel(flow.text, false);
+  if (name === 'time' || isLabel) addText(flow, ' ');
+}
+
+function shape(blocks: Block[], look: Look): Block {
   if (blocks.length === 0) return blocks;
-  if (element.name === 'dl') return groupDefinitions(blocks);
-  if (element.name === 'pre')
-    return linesOf(blocks).flatMap(({ written }) => written.split('\n').map((line) => lineOf(line)));
-  if (look === 'news' || look === 'high-school')
-    return [lineOf(look === 'news' ? 'お知らせ' : '高校', { rank: 0 }), ...blocks];
   if (look === 'block') return blocks.length > 1 ? readBlocksAsGrid(blocks) : blocks;
+  if (look === 'definitions') return groupDefinitions(blocks);
+  if (look === 'news') return [lineOf('お知らせ', { rank: 0 }), ...blocks];
+  if (look === 'high-school') return [lineOf('高校', { rank: 0 }), ...blocks];
 
   const lines = linesOf(blocks);
+  if (typeof look === 'number') return joinLines(lines, { rank: look });
+  if (look === 'preformatted') return lines.flatMap(({ written }) => written.split('\n').map((line) => lineOf(line)));
+
   const isShort = lines.length <= 4 && lines.every(({ text }) => text.length <= LONGEST_HEADING);
-  if (look === 'tag')
-    return isShort ? lines.map((line): Line => ({ ...line, role: line.rank ? undefined : 'tag' })) : blocks;
-  if (look === 'title' && (!isShort || lines.some(({ rank }) => rank !== undefined && rank < STYLED_RANK)))
-    return blocks;
-  if (look === 'term') return isShort ? joinLines(lines, { role: 'term' }) : blocks;
-  return joinLines(lines, { rank: look === 'title' ? STYLED_RANK : Number(element.name.charAt(1)) });
+  if (!isShort || lines.some(({ rank = STYLED_RANK }) => rank < STYLED_RANK)) return blocks;
+  if (look === 'tag') return lines.map((line): Line => ({ ...line, role: 'tag' }));
+  return joinLines(lines, look === 'term' ? { role: 'term' } : { rank: STYLED_RANK });
 }
 
 function endLine(flow: Flow): void {
@@ -105,26 +106,28 @@ function endLine(flow: Flow): void {
   const rank =
     flow.boldLength >= length && length <= LONGEST_HEADING && !flow.text.includes('。') ? STYLED_RANK : undefined;
   addBlock(flow, lineOf(flow.text, { links: flow.links, rank }));
-  Object.assign(flow, { text: '', boldLength: 0, links: [] });
+  flow.text = '';
+  flow.boldLength = 0;
+  flow.links = [];
 }
-
-const DATE_BEGUN = /^(?:20\d\d[年.]?|(?:20\d\d[年. ]+)?\d\d? ?[月/.])$/;
-const DATE_GOES_ON =
-  /^(?:\([日月火水木金土][^)]{0,4}\)|(?:[日月火水木金土](?:曜日?)?|sun|mon|tue|wed|thu|fri|sat)\.?$|～ ?(?:\d|$))/i;
 
 /** Adds a block, and mends a date or a range that the layout has broken over lines. */
 function addBlock({ blocks }: Flow, added: Block): void {
   const block = !isLine(added) && added.length <= 1 ? added[0] : added;
   const last = blocks.at(-1);
-  if (!block) return;
-  const goesOn =
-    isLine(last) &&
-    isLine(block) &&
-    (/^\d/.test(block.text)
-      ? DATE_BEGUN.test(last.text) || (/[日)] ?～$|～ ～$|\d ～$/.test(last.text) && /^[\d年]+[月/]/.test(block.text))
-      : DATE_GOES_ON.test(block.text) && /[\d日)時分]$/.test(last.text));
-  if (goesOn) blocks[blocks.length - 1] = joinLines([last, block]);
-  else blocks.push(block);
+  if (isLine(last) && isLine(block) && continuesDate(last.text, block.text))
+    blocks[blocks.length - 1] = joinLines([last, block]);
+  else if (block) blocks.push(block);
+}
+
+const DATE_BEGUN = /^(?:20\d\d[年.]?|(?:20\d\d[年. ]+)?\d\d? ?[月/.])$/;
+const WEEKDAY_OR_TILDE =
+  /^(?:\([日月火水木金土][^)]{0,4}\)|(?:[日月火水木金土](?:曜日?)?|sun|mon|tue|wed|thu|fri|sat)\.?$|～ ?(?:\d|$))/i;
+
+function continuesDate(last: string, next: string): boolean {
+  if (last.length > LONGEST_HEADING) return false;
+  if (!/^\d/.test(next)) return WEEKDAY_OR_TILDE.test(next) && /[\d日)時分]$/.test(last);
+  return DATE_BEGUN.test(last) || (/[日)] ?～$|\d ～$/.test(last) && /^[\d年]+[月/]/.test(next));
 }
 
 /** Each term with what defines it. */
@@ -137,40 +140,4 @@ function groupDefinitions(blocks: Block[]): Block[] {
   }
   // Some lists swap the two, and put the label in the definition.
   return definition?.length === 0 ? blocks : groups;
-}
-
-function readTable(table: Element, within: Within): Block[] {
-  const parts = table.children.filter(isTag);
-  const rows = parts
-    .flatMap(({ children }) => children.filter(isTag))
-    .filter((row) => row.name === 'tr' && lookOf(row) !== 'hidden');
-  const grid: Grid = rows.map(() => []);
-  for (const [top, row] of rows.entries()) {
-    let left = 0;
-    for (const { name, attribs, children } of row.children.filter(isTag)) {
-      while (grid[top]?.[left]) left += 1;
-      const cell: Cell = { blocks: outlineOf(children, within), isHeader: name === 'th' };
-      const right = Math.min(left + spanOf(attribs.colspan), WIDEST_TABLE);
-      // A large cell is a part of the layout. Repeated in each row, it would multiply with every table inside it.
-      const repeated =
-        (attribs.rowspan ?? attribs.colspan) && linesOf(cell.blocks).length > MOST_LINES_REPEATED
-          ? { ...cell, blocks: [] }
-          : cell;
-      for (const [offset, covered] of grid.slice(top, top + spanOf(attribs.rowspan)).entries()) {
-        for (let column = left; column < right; column++)
-          covered[column] = offset === 0 && column === left ? cell : repeated;
-      }
-    }
-  }
-  return [
-    ...outlineOf(
-      parts.filter(({ name }) => name === 'caption'),
-      within,
-    ),
-    ...readGrid(grid),
-  ];
-}
-
-function spanOf(attribute: string | undefined): number {
-  return Math.max(1, Math.min(Number.parseInt(attribute ?? '1') || 1, WIDEST_TABLE));
 }

@@ -1,6 +1,7 @@
 import { load } from 'cheerio';
 import { type AnyNode, type Element, isTag, isText } from 'domhandler';
-import { findAll, textContent } from 'domutils';
+import { textContent } from 'domutils';
+import { adapter } from 'parse5-htmlparser2-tree-adapter';
 import { readEvents } from '../events/read-events';
 import { type Block, lineOf, linesOf, textOf } from '../outline';
 import { splitOffPosts } from '../posts';
@@ -18,7 +19,7 @@ export function readHtml(html: string, page: PageSetting, selector?: string): Re
   const chosen = selector ? $(selector).toArray() : everything;
   if (chosen.length === 0) throw new UnreadablePage(`Nothing on the page matches "${selector}".`);
 
-  const elements = findAll(({ name }) => NOTABLE.has(name), everything);
+  const elements = notableIn(everything);
   const named = (wanted: string): Element[] => elements.filter(({ name }) => name === wanted);
   const base = named('base')[0]?.attribs.href;
   const setting = { ...page, url: (base && page.url && resolveLink(base, page.url)) || page.url };
@@ -34,7 +35,9 @@ export function readHtml(html: string, page: PageSetting, selector?: string): Re
     ...combineReadings([
       ...scripts.flatMap((script) => readJsonLd(textContent(script), setting)),
       readEvents(rest, setting),
-      ...posts.map((post) => readEvents(post.body, { ...setting, seenOn: post.news.publishedAt })),
+      ...posts.flatMap((post) =>
+        post.body ? readEvents(post.body, { ...setting, seenOn: post.news.publishedAt }) : [],
+      ),
     ]),
     news: posts.map(({ news }) => news),
     links,
@@ -53,26 +56,35 @@ export function outlineOfHtml(html: string): Block[] {
 }
 
 const MOST_OPEN_TAGS = 2000;
-const NEEDS_NO_END = /^(?:p|li|d[td]|t[rdh]|option|br|hr|img|input|meta|link|source|area|col|wbr|path|use)$/;
 
 function parseHtml(html: string): ReturnType<typeof load> {
-  // The parser's time grows with the square of the depth.
-  const open = new Map<string, number>();
   let depth = 0;
-  for (const [, slash, name = ''] of html.matchAll(/<(\/?)([a-z][a-z\d-]*)/gi)) {
-    const count = open.get(name) ?? 0;
-    if (slash ? count === 0 : NEEDS_NO_END.test(name.toLowerCase())) continue;
-    open.set(name, count + (slash ? -1 : 1));
-    depth += slash ? -1 : 1;
-    if (depth > MOST_OPEN_TAGS) throw new UnreadablePage(`The page nests over ${MOST_OPEN_TAGS} elements.`);
+  const treeAdapter: typeof adapter = {
+    ...adapter,
+    // The parser's time grows with the square of the depth.
+    onItemPush: () => {
+      if (++depth > MOST_OPEN_TAGS) throw new UnreadablePage(`The page nests over ${MOST_OPEN_TAGS} elements.`);
+    },
+    onItemPop: () => void depth--,
+  };
+  return load(html, { treeAdapter });
+}
+
+function notableIn(nodes: AnyNode[], found: Element[] = []): Element[] {
+  for (const node of nodes) {
+    if (!isTag(node)) continue;
+    if (NOTABLE.has(node.name)) found.push(node);
+    notableIn(node.children, found);
   }
-  return load(html);
+  return found;
 }
 
 function linkOf({ name, attribs, children }: Element): Link | null {
-  const { href, src, type = '', title = '', alt = '' } = attribs;
-  if ((name === 'a' || name === 'area') && href)
-    return { href, text: wordsOf(children) || title || alt, kind: 'anchor' };
+  const { href } = attribs;
+  if (href && (name === 'a' || name === 'area')) {
+    return { href, text: wordsOf(children) || (attribs.title ?? attribs.alt ?? ''), kind: 'anchor' };
+  }
+  const { src, type = '', title = '' } = attribs;
   if (name === 'link' && href && /(?:rss|atom|rdf)\+xml/.test(type)) return { href, text: title, kind: 'feed' };
   if (/frame|embed/.test(name) && src) return { href: src, text: title, kind: 'inline' };
   const target =

@@ -4,6 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { setDay } from 'date-fns/setDay';
 import { subMonths } from 'date-fns/subMonths';
 import { toMoment } from '../../../core/japanese-date/period';
+import { matchesOf } from '../../../core/japanese-date/plain-text';
 import { findTimes } from '../../../core/japanese-date/times';
 import { WEEKDAYS, type WrittenDate, settleDay } from '../../../core/japanese-date/year';
 import { BOOKING_WORD, DEADLINE_WORD } from './labels';
@@ -44,7 +45,7 @@ export function readBookingWords(text: string, isDeadline: boolean): BookingWord
   if (NO_BOOKING.test(text))
     return { opens: undefined, opensText: undefined, closes: undefined, bookingHref: undefined };
   const words: BookingWords = {};
-  const matches = [...text.matchAll(RELATIVE)];
+  const matches = matchesOf(RELATIVE, text);
   for (const [index, match] of matches.entries()) {
     const after = text.slice(match.index + match[0].length, matches[index + 1]?.index);
     if (VAGUE.test(text.slice(Math.max(0, match.index - 4), match.index + match[0].length + 4))) continue;

@@ -1,3 +1,6 @@
+import { LRUCache } from 'lru-cache';
+import { matchesOf } from '../../../core/japanese-date/plain-text';
+
 /** What a label, such as a column's header, says that its value is. */
 export type Field =
   | 'when'
@@ -61,7 +64,17 @@ const TERMS: [Field, RegExp][] = [
 
 /** The field that a text names, if it is a label and nothing more. */
 export function fieldOfLabel(text: string, isTerm: boolean): Field | undefined {
-  if (text.length > LONGEST_LABEL) return undefined;
+  if (text.length > LONGEST_LABEL || /^\d+[月/:年.]\d/.test(text)) return undefined;
+  return isTerm ? fieldsOfTerms.memo(text) || undefined : readLabel(text, false);
+}
+
+// A table repeats its headers for every row.
+const fieldsOfTerms = new LRUCache<string, Field | false>({
+  max: 500,
+  memoMethod: (term) => readLabel(term, true) ?? false,
+});
+
+function readLabel(text: string, isTerm: boolean): Field | undefined {
   const bare = text.replace(/(?<=.)\([^)]*\)|※.*|^[^\p{L}\d]+|[^\p{L}\d]+$| /gu, '');
   if (!IS_LABEL.test(bare)) return isTerm ? TERMS.find(([, pattern]) => pattern.test(bare))?.[0] : undefined;
   if (!isTerm && ONLY_AS_TERM.test(bare)) return undefined;
@@ -82,11 +95,11 @@ const LABEL_IN_LINE = new RegExp(
 
 /** Cuts a line at the labels inside it, as in 日時:6月12日 会場:講堂. */
 export function splitAtLabels(line: string, field: Field | undefined): Clause[] {
-  if (!/[ :/【[<〈《.]/.test(line)) return [{ field, text: line }];
+  if (!/[^\d)][ :/】\]>〉》.]/.test(line)) return [{ field, text: line }];
   const text = line.replace(SPACED_LABEL, '$1');
   const clauses: Clause[] = [];
   let open = { field, start: 0 };
-  for (const { 0: label, 1: bracketed, 2: beforeColon, 3: spaced, index } of text.matchAll(LABEL_IN_LINE)) {
+  for (const { 0: label, 1: bracketed, 2: beforeColon, 3: spaced, index } of matchesOf(LABEL_IN_LINE, text)) {
     const next = fieldOfLabel(
       bracketed ?? beforeColon ?? spaced ?? '',
       spaced === undefined || spaced === '締切' || index <= 3,

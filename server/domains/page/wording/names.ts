@@ -1,3 +1,4 @@
+import { matchesOf } from '../../../core/japanese-date/plain-text';
 import { BOOKING_WORD } from './labels';
 
 export interface Name {
@@ -22,7 +23,7 @@ const UNRELATED =
   /式|試験|考査|テスト|休[業校み館暇]|閉[室鎖校庁]|旅行|合宿|遠足|研修|面談|出願|合格|手続|要項|入試(?:日程|結果|概要)?$|検査|年間(?:行事|予定)|行事予定|学費|販売|配布|配信|資料請求/;
 // These divide a page without naming anything.
 const SIGNPOST =
-  /^(?:[\d\p{P}\p{S} ]*|.|\d+[年月名組]度?|[春夏秋冬前後]期?|.学期|new|pdf.*|記|以上|未定|終了|なし|不要|無料|必要|中学校?|(?:校内|校外|学内|学外|外部|本校).{0,3})$|日程|予定|概要|詳細|詳しく|こちら|案内|お知らせ|ニュース|新着|情報|一覧|スケジュール|について|注意|お願い|アクセス|定員|予約|申し?込|受付|開催|方へ|学校$|more|news|topics|schedule|information/iu;
+  /^(?:[\d\p{P}\p{S} ]*|.|\d+[年月名組]度?|[春夏秋冬前後]期?|.学期|new|pdf.*|記|以上|未定|終了|なし|不要|無料|必要|中学校?|(?:校内|校外|学内|学外|外部|本校).{0,3})$|日程|予定|概要|詳細|詳しく|こちら|案内|お知らせ|ニュース|新着|情報|一覧|スケジュール|について|注意|お願い|アクセス|定員|予約|申し?込|受付|開催|方へ|学校$|。$|more|news|topics|schedule|information/iu;
 
 const LEADING =
   /^(?:[^\p{L}\d「『(【]+|\(?\d\d?[.) ] ?|(?:20\d\d|令和 ?\d\d?|R\d\d?) ?(?:\([^)]*\))?年度?(?:入試|入学|実施)?(?:生?向け|用)?(?= )|(?:20\d\d|令和\d\d?)年度?)+/u;
@@ -58,7 +59,7 @@ const NAME_IN_PROSE = new RegExp(
 /** The events that a sentence mentions, each with its place in the sentence. */
 export function findNames(sentence: string): (Name & { start: number })[] {
   if (!namesEvent(sentence)) return [];
-  return [...sentence.matchAll(NAME_IN_PROSE)].map(({ 0: words, index }) => ({
+  return matchesOf(NAME_IN_PROSE, sentence).map(({ 0: words, index }) => ({
     text: words
       .replace(/^(?:本校|当日|次回|今年度|本年度|開催|実施|予定|終了後)+/, '')
       .replace(/^[「『](.*)[」』]$/, '$1'),

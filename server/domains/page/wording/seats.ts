@@ -32,7 +32,7 @@ const CONDITION =
 export function readSeats(sentence: string): Seats | undefined {
   if (!ANY_SEAT_WORD.test(sentence)) return undefined;
   const stated = sentence
-    .replace(/([は、]) /g, '$1')
+    .replace(/([は、]) | (?=[のにと])/g, '$1')
     .split(/[()※【】 ](?!\d)/)
     .filter((phrase) => !CONDITION.test(phrase))
     .join(' ');
