@@ -76,7 +76,7 @@ BEGIN
   SELECT jsonb_agg(jsonb_build_object('field', field, 'oldValue', old_value, 'newValue', new_value) ORDER BY id)
   INTO changed
   FROM recorded
-  WHERE field <> 'capacityStatus' OR new_value = 'cancelled_event';
+  WHERE field <> 'capacityStatus' OR 'cancelled_event' IN (old_value, new_value);
 
   IF was.capacity_status = 'full' AND event.capacity_status = 'available' THEN
     PERFORM announce_event('seat_opened', event);

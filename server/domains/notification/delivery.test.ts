@@ -60,7 +60,7 @@ describe('the feed', () => {
     expect(await feedOf(user)).toEqual({ notifications: [], cursor: (await idsOf(user)).ids[0] });
   });
 
-  test('passes over an event that is now past, and a call-off that was undone', async () => {
+  test('passes over an event that is now past, and tells of an undone call-off only that it is undone', async () => {
     const { user, school, change } = await followedEvent(server);
     await addEvent(server.db, { schoolId: school.id, startsAt: '2027-05-10T08:01:00+09:00' });
     await change({ capacityStatus: 'cancelled_event' });
@@ -68,7 +68,8 @@ describe('the feed', () => {
     expect((await feedOf(user)).notifications).toHaveLength(2);
     await change({ capacityStatus: 'available' });
     await pass(60);
-    expect([(await feedOf(user)).notifications, mailsTo(user)]).toEqual([[], []]);
+    expect((await feedOf(user)).notifications).toMatchObject([{ title: expect.stringContaining('has changed') }]);
+    expect(mailsTo(user)).toEqual([]);
   });
 
   test.each(['cursor=abc', 'cursor=-1', 'wait=11'])('refuses %s', async (query) => {
