@@ -7,7 +7,6 @@ import { lineStops, lines } from '@kayoeru/server/domains/station/model';
 import { button, storedOn } from './support/page';
 import { expect, test } from './support/test';
 
-
 test('Acceptance check 1: Sign-in and home station', async ({ server, openApp }) => {
   const name = { name: '小川町', kana: 'おがわまち' };
   await addStation(server.db, { ...name, prefecture: 'tokyo' });
@@ -81,9 +80,7 @@ test("another account's link switches accounts, and leaves nothing of the first"
   await expect(page.getByText(`This device is used by ${first.email}`)).toBeVisible();
   await button(page, 'Sign in').click();
   await expect(page.getByText('Your home station')).toBeVisible();
-  await expect
-    .poll(() => storedOn(page))
-    .not.toMatch(new RegExp(`${first.id}|A draft`));
+  await expect.poll(() => storedOn(page)).not.toMatch(new RegExp(`${first.id}|A draft`));
   await expect.poll(async () => (await first.get('/profile')).status).toBe(401);
 });
 

@@ -37,7 +37,7 @@ function RootStack(): ReactNode {
       <Stack screenOptions={options}>
         <Stack.Protected guard={isSignedIn}>
           <Stack.Screen name="(main)" />
-<Stack.Screen name="+not-found" />
+          <Stack.Screen name="+not-found" />
         </Stack.Protected>
         <Stack.Screen name="sign-in" />
       </Stack>
