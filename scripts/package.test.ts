@@ -95,7 +95,9 @@ test.skipIf(!hasPostgres())(
     const mailbox = await openMailbox();
     onTestFinished(() => mailbox.close());
     const server = await serveKayoeru({ DATABASE_URL, SMTP_URL: mailbox.url }, program);
-    onTestFinished(async () => void (await server.stop()));
+    onTestFinished(async () => {
+      await server.stop();
+    });
 
     const [, script] = /<script src="([^"]+)"/.exec(await (await fetch(`${server.url}/search`)).text());
     expect((await fetch(server.url + script, { method: 'HEAD' })).headers.get('content-type')).toContain('javascript');

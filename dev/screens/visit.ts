@@ -61,7 +61,7 @@ async function reach(page: Page, path: string, { screen, state, language }: Show
   await page.goto(path);
   if (state === 'offline') {
     await settle(page);
-    await page.evaluate(async () => void (await navigator.serviceWorker.ready));
+    await page.evaluate(() => navigator.serviceWorker.ready);
     await page.context().setOffline(true);
     await page.reload();
   }
@@ -77,7 +77,7 @@ async function settle(page: Page): Promise<void> {
   await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
   await page.locator('[aria-busy=true]').first().waitFor({ state: 'detached' });
   await page.waitForTimeout(QUIET_MS);
-  await page.evaluate(async () => void (await document.fonts.ready));
+  await page.evaluate(() => document.fonts.ready);
 }
 
 /** What axe rates serious or critical. A school's own site is not ours to judge. */

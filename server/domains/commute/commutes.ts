@@ -6,7 +6,6 @@ import { describeJourney, summarise } from './describe';
 import { type Railways, buildNetwork } from './network/build';
 import type { Gate } from './network/gates';
 import { createPlanner } from './planner';
-import type { Destination } from './search/journey';
 
 export interface CommuteOrigin {
   stationId: string;

@@ -14,7 +14,11 @@ const PIECES = [
   ...'<table> <tr> <th> <td> </table> <dl> <dt> <dd> <h2> </h2> <li> <p> <br> <b> <del> <div> </div> <!-- -->'.split(
     ' ',
   ),
-  ...['<td colspan=9999 rowspan=0>', '<a href="http://[">', '<a href=/f>', ' ', '\0'],
+  '<td colspan=9999 rowspan=0>',
+  '<a href="http://[">',
+  '<a href=/f>',
+  ' ',
+  '\0',
   ...'学校説明会 文化祭 第1回 お知らせ 日時 会場 予約 締切 満席 中止 変更 まで から ます 。 、 ： （ ） 【 ～ → ※ ① の'.split(
     ' ',
   ),

@@ -1,6 +1,6 @@
 import { listDays } from '../../../core/japanese-date/dates';
 import type { Span } from '../../../core/japanese-date/plain-text';
-import { type TimeMention, findTimes } from '../../../core/japanese-date/times';
+import { findTimes } from '../../../core/japanese-date/times';
 import { type DateSetting, daysBetween, schoolYearOf } from '../../../core/japanese-date/year';
 import { onDate, readBookingWords } from '../wording/booking';
 import { BOOKING_WORD, type Clause, type Field } from '../wording/labels';

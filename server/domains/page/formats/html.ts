@@ -65,7 +65,9 @@ function parseHtml(html: string): ReturnType<typeof load> {
     onItemPush: () => {
       if (++depth > MOST_OPEN_TAGS) throw new UnreadablePage(`The page nests over ${MOST_OPEN_TAGS} elements.`);
     },
-    onItemPop: () => void depth--,
+    onItemPop: () => {
+      depth--;
+    },
   };
   return load(html, { treeAdapter });
 }
