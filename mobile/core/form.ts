@@ -8,12 +8,10 @@ import { useLanguage } from './text/texts';
 export function useSchemaForm<Input extends FieldValues, Output extends FieldValues>(
   schema: ZodType<Output, Input>,
   defaultValues: NoInfer<DefaultValues<Input>>,
-  mode: 'onSubmit' | 'onChange' = 'onSubmit',
 ): UseFormReturn<Input, unknown, Output> {
   const language = useLanguage();
   return useForm({
     defaultValues,
-    mode,
     resolver: zodResolver(schema, { error: (issue) => describeIssue(issue, language) }),
   });
 }

@@ -4,6 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFailureText } from '@/core/network/failure';
+import { useSpoken } from '@/core/spoken';
 import { useAppSelector } from '@/core/store/hooks';
 import { selectIsOnline } from '@/core/store/runtime';
 import { useCommonText } from '@/core/text/common';
@@ -26,6 +27,7 @@ interface Props {
 /** Something to know, in the flow of the page. */
 export function Notice({ message, tint = 'grey', icon = Info, action }: Props): ReactNode {
   const backgroundColor = usePalette().tints[tint].ground;
+  useSpoken(tint === 'rose' ? message : undefined);
   return (
     <Row role={tint === 'rose' ? 'alert' : 'status'} align="flex-start" style={[styles.notice, { backgroundColor }]}>
       <View style={styles.icon}>

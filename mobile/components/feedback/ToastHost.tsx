@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSpoken } from '@/core/spoken';
 import { showToast, useToast } from '@/core/toast';
 import { corner, size, space, timing, typeface } from '@/tokens';
 
@@ -10,6 +11,8 @@ function dismiss(): void {
 
 export function ToastHost(): ReactNode {
   const toast = useToast();
+  // Paper makes it a live region, which iOS does not have.
+  useSpoken(Platform.OS === 'ios' ? toast?.message : undefined);
   // Paper's own timer would not start again for a toast that replaces another.
   useEffect(() => {
     const timer = toast ? setTimeout(dismiss, timing.toast) : undefined;

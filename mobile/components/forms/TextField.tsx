@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import { useSpoken } from '@/core/spoken';
 import { useFormats } from '@/core/text/format';
 import { themedStyles, usePalette } from '@/core/theme/theme';
 import { corner, space, typeScale } from '@/tokens';
@@ -48,6 +49,7 @@ export function TextField<Values extends FieldValues, Output>({
     fieldState: { error },
   } = useController({ control, name });
   const count = countCharacters(value);
+  useSpoken(error?.message);
 
   return (
     <Column gap="xs">
