@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useHardwareBack } from '@/core/hardware-back';
 import { useCommonText } from '@/core/text/common';
 import { gutter, size, space } from '@/tokens';
 import { RoundButton } from '../buttons/RoundButton';
@@ -43,11 +44,12 @@ export function goBack(): void {
 const LONG_TITLE = 9;
 
 /** The head of a page that was opened from another. */
-export function BackHeader({ title, subtitle, actions, onBack = goBack }: Props & { onBack?: () => void }): ReactNode {
+export function BackHeader({ title, subtitle, actions, onBack }: Props & { onBack?: () => void }): ReactNode {
   const common = useCommonText();
+  useHardwareBack(onBack);
   return (
     <Row style={styles.header}>
-      <RoundButton icon={ChevronLeft} label={common('back')} onPress={onBack} />
+      <RoundButton icon={ChevronLeft} label={common('back')} onPress={onBack ?? goBack} />
       <Column grow style={styles.titles}>
         {title ? (
           <Text variant={actions && title.length > LONG_TITLE ? 'heading' : 'title'} role="heading" aria-level={1}>

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -24,9 +25,23 @@ export function Sheet({ title, onClose, footer, scrolls = true, children }: Prop
   const styles = useStyles();
   const common = useCommonText();
   const insets = useSafeAreaInsets();
+  // A tap on a notification opens another page, which the sheet would go on covering.
+  const isInFront = useIsFocused();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
+    <Modal
+      visible={isInFront}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the home bar, and so the room that is kept for it.
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.scrim, { paddingTop: insets.top + space.xl }]}
+      >
         <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <Rise style={[styles.sheet, !scrolls && styles.tall, { paddingBottom: insets.bottom }]}>
           <Row style={styles.head}>

@@ -15,7 +15,6 @@ import {
   Tile,
 } from '@/components';
 import { useSchemaForm } from '@/core/form';
-import { useHardwareBack } from '@/core/hardware-back';
 import { defineTexts } from '@/core/text/texts';
 import { showToast } from '@/core/toast';
 import { useSignIn } from './hooks';
@@ -26,7 +25,6 @@ export function CodeStep({ mail }: { mail: SignInMail }): ReactNode {
   const { signIn, isBusy, error } = useSignIn();
   const { control, handleSubmit } = useSchemaForm(TypedCode, { email: mail.email, code: '' });
   const submit = (): void => void handleSubmit(signIn)();
-  useHardwareBack(mail.startOver);
 
   async function resend(): Promise<void> {
     if (await mail.send(mail.email)) showToast({ message: t('resent') });

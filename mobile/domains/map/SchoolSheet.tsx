@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Column, Glyph, Notice, Rise, RoundButton, Row, Text, Touchable } from '@/components';
+import { useHardwareBack } from '@/core/hardware-back';
 import type { Remote } from '@/core/network/api';
 import { useFailureText } from '@/core/network/failure';
 import { useCommonText } from '@/core/text/common';
@@ -30,6 +31,7 @@ interface Props {
 export function SchoolSheet({ school, scale, route, onClose, onHeight }: Props): ReactNode {
   const styles = useStyles();
   const common = useCommonText();
+  useHardwareBack(onClose);
   return (
     <Rise
       role="region"
