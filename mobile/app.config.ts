@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 const BLUE = '#1D61E7';
 const APP_ID = 'jp.kayoeru.app';
@@ -14,6 +15,9 @@ const config: ExpoConfig = {
   // Google's sign-in returns to a scheme that is the app's id.
   scheme: ['kayoeru', APP_ID],
   icon: './assets/icon.png',
+  primaryColor: BLUE,
+  // On its side a phone has no room for the map, or for a form above the keyboard. An iPad still turns.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   locales: { ja: './assets/locales/ja.json' },
   ios: {
@@ -22,7 +26,11 @@ const config: ExpoConfig = {
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // Some schools' sites have no HTTPS.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoadsInWebContent: true, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
@@ -30,6 +38,12 @@ const config: ExpoConfig = {
     allowBackup: false,
     // Without it Android may show a booking reminder many minutes late.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // Expo's template asks for these.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     intentFilters: linkHosts.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
@@ -79,4 +93,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// Android's web view opens a site that has no HTTPS only if the whole app may.
+export default withAndroidManifest(config, (manifest) => {
+  AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults).$['android:usesCleartextTraffic'] = 'true';
+  return manifest;
+});

@@ -1,13 +1,14 @@
-import { useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback, useRef, useState } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { WebView } from 'react-native-webview';
 import { LoadFailure } from '@/components';
+import { useHardwareBack } from '@/core/hardware-back';
 import type { Failure } from '@/core/network/failure';
 import { useAppSelector } from '@/core/store/hooks';
 import { selectIsOnline } from '@/core/store/runtime';
 import { themedStyles } from '@/core/theme/theme';
+import { handOverPdf } from './links';
 import type { PageViewProps } from './page-view-props';
 
 // A page's own empty frames are `about:` addresses.
@@ -19,16 +20,7 @@ export function PageView({ url, onNavigate }: PageViewProps): ReactNode {
   const [progress, setProgress] = useState(0);
   const [canGoBack, setCanGoBack] = useState(false);
   const failure: Failure = { kind: useAppSelector(selectIsOnline) ? 'broken' : 'offline' };
-
-  useFocusEffect(
-    useCallback(() => {
-      const button = BackHandler.addEventListener('hardwareBackPress', () => {
-        if (canGoBack) view.current?.goBack();
-        return canGoBack;
-      });
-      return () => button.remove();
-    }, [canGoBack]),
-  );
+  useHardwareBack(canGoBack ? () => view.current?.goBack() : undefined);
 
   return (
     <>
@@ -39,7 +31,7 @@ export function PageView({ url, onNavigate }: PageViewProps): ReactNode {
         source={{ uri: url }}
         // What this list leaves out is handed to other apps unasked, so the choice is made below.
         originWhitelist={['*']}
-        onShouldStartLoadWithRequest={(request) => LOADABLE.test(request.url)}
+        onShouldStartLoadWithRequest={(request) => LOADABLE.test(request.url) && !handOverPdf(request.url)}
         allowsBackForwardNavigationGestures
         onLoadProgress={({ nativeEvent }) => setProgress(nativeEvent.progress)}
         onNavigationStateChange={(page) => {
