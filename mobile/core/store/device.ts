@@ -9,7 +9,7 @@ export interface DeviceState {
   language: Language | null;
 }
 
-const systemLanguage: Language = getLocales()[0].languageCode === 'ja' ? 'ja' : 'en';
+export const systemLanguage: Language = getLocales()[0].languageCode === 'ja' ? 'ja' : 'en';
 
 export const deviceSlice = createSlice({
   name: 'device',

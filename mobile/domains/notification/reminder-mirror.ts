@@ -3,9 +3,6 @@ import { toInstant } from '@kayoeru/contract/time';
 import { isEqual } from 'es-toolkit/predicate';
 import type { Scheduler } from './system-alerts-interface';
 
-// Android drops the alarms of an app that is stopped by force, yet still lists them, so each run sets them anew.
-let isFirstOfRun = true;
-
 /**
  * Makes the device's schedule match a list, and gives the reminders that the device answers for.
  * The server delivers the rest itself. `heldKeys` are those that the last call gave.
@@ -15,8 +12,7 @@ export async function mirror(
   { asOf, reminders }: ReminderList,
   heldKeys: readonly string[],
 ): Promise<Reminder[]> {
-  const scheduled = await scheduler.list();
-  for (const old of scheduled) {
+  for (const old of await scheduler.list()) {
     // On a slow clock a reminder is still waiting here when the server has stopped listing it.
     const isWithdrawn = toInstant(old.at) > toInstant(asOf) && !reminders.some((reminder) => isEqual(reminder, old));
     if (isWithdrawn) await scheduler.cancel(old.key);
@@ -25,7 +21,7 @@ export async function mirror(
   async function hold(reminder: Reminder): Promise<boolean> {
     // On a fast clock it has been shown while the server still lists it.
     if (toInstant(reminder.at) <= new Date()) return heldKeys.includes(reminder.key);
-    if (!isFirstOfRun && scheduled.some((old) => isEqual(old, reminder))) return true;
+    // Android still lists an alarm that a forced stop has dropped, or that was set before it could be exact.
     return scheduler.put(reminder).then(
       () => true,
       () => false,
@@ -34,6 +30,5 @@ export async function mirror(
 
   const held: Reminder[] = [];
   for (const reminder of reminders) if (await hold(reminder)) held.push(reminder);
-  isFirstOfRun = false;
   return held;
 }

@@ -1,7 +1,7 @@
 import { type NotificationContent, type NotificationKind, Reminder } from '@kayoeru/contract/notification';
-import { getLocales } from 'expo-localization';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
+import { systemLanguage } from '@/core/store/device';
 import { defineTexts } from '@/core/text/texts';
 import { backgroundTask } from './background-task';
 import { type Scheduler, type SystemAlerts, TappedAlert } from './system-alerts-interface';
@@ -26,8 +26,10 @@ async function openChannel(channel: Channel): Promise<Channel> {
   if (Platform.OS !== 'android') return channel;
   const { HIGH, DEFAULT, NONE } = Notifications.AndroidImportance;
   const opened = await Notifications.setNotificationChannelAsync(channel, {
-    name: useChannelName.in[getLocales()[0].languageCode === 'ja' ? 'ja' : 'en'](channel),
+    name: useChannelName.in[systemLanguage](channel),
     importance: channel === 'urgent' ? HIGH : DEFAULT,
+    // A channel vibrates only if it is made to, which the app cannot change later.
+    enableVibrate: channel === 'urgent',
   });
   // Android would take the notification and drop it, and it would count as shown.
   if (opened?.importance === NONE) throw new Error(`The user has turned off the ${channel} channel.`);
