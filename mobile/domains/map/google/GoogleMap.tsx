@@ -1,19 +1,17 @@
-import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import MapView, { PROVIDER_GOOGLE, Polygon, Polyline } from 'react-native-maps';
-import { usePalette, useScheme } from '@/core/theme/theme';
+import { useIsFocused } from 'expo-router';
+import { Fragment, type ReactNode, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
+import { useScheme } from '@/core/theme/theme';
 import { timing } from '@/tokens';
-import { mapSize } from '@/tokens/map';
-import { useMapColors } from '../colors';
-import type { Ring } from '../geometry/outline';
 import { toPoint } from '../geometry/plane';
-import { polygonsOf } from '../geometry/polygons';
 import { layOutMarks } from '../marks/layout';
 import { pinAt } from '../marks/mark';
 import type { SurfaceProps } from '../surface-props';
 import { useMapText } from '../texts';
-import { Markers } from './Markers';
-import { toCamera, toLatLng, toRegion } from './region';
+import { useMarkers } from './Markers';
+import { toCamera, toRegion } from './region';
+import { useShapes } from './Shapes';
 
 /** Shops and road signs would compete with the pins. */
 const QUIET_STYLE = ['poi', 'road'].map((featureType) => ({
@@ -25,14 +23,17 @@ const QUIET_STYLE = ['poi', 'road'].map((featureType) => ({
 export function GoogleMap({ ref, scene, frame, firstCamera, onChoose }: SurfaceProps): ReactNode {
   const t = useMapText();
   const scheme = useScheme();
-  const palette = usePalette();
-  const colors = useMapColors();
+  const isInFront = useIsFocused();
   const map = useRef<MapView>(null);
   const [camera, setCamera] = useState(firstCamera);
   useImperativeHandle(ref, () => ({
     move: (to) => map.current?.animateToRegion(toRegion(to(camera), frame), timing.steady),
   }));
   const marks = layOutMarks(scene, camera, { width: 2 * frame.width, height: 2 * frame.height });
+  const features = [...useShapes(scene, camera.scale), ...useMarkers(marks, scene.home, camera.scale, onChoose)];
+
+  // Behind another page Android's map is taken apart, and comes back with the markers that were removed meanwhile.
+  if (Platform.OS === 'android' && !isInFront) return null;
 
   return (
     <MapView
@@ -56,33 +57,12 @@ export function GoogleMap({ ref, scene, frame, firstCamera, onChoose }: SurfaceP
         if (action !== 'marker-press') onChoose(pinAt(marks, point, camera.scale)?.school.id);
       }}
     >
-      <Shading rings={scene.band} fill={colors.band} />
-      <Shading rings={scene.area} fill={colors.area} edge={colors.areaEdge} />
-      {scene.route.map(({ points, color, isOnFoot }, leg) => (
-        <Polyline
-          key={leg}
-          coordinates={points.map(toLatLng)}
-          strokeColor={color ?? palette.muted}
-          strokeWidth={mapSize.route}
-          lineDashPattern={isOnFoot ? [mapSize.route, mapSize.route] : undefined}
-          zIndex={1}
-        />
-      ))}
-      <Markers marks={marks} home={scene.home} scale={camera.scale} onPress={onChoose} />
+      {/* On Android the library loses track of its children when one is put among the others, so all are put anew. */}
+      <Fragment key={Platform.OS === 'android' ? features.map(({ key }) => key).join() : undefined}>
+        {features}
+      </Fragment>
     </MapView>
   );
-}
-
-function Shading({ rings, fill, edge = 'transparent' }: { rings: Ring[]; fill: string; edge?: string }): ReactNode {
-  return polygonsOf(rings).map(({ outer, holes }, index) => (
-    <Polygon
-      key={index}
-      coordinates={outer.map(toLatLng)}
-      holes={holes.map((hole) => hole.map(toLatLng))}
-      fillColor={fill}
-      strokeColor={edge}
-    />
-  ));
 }
 
 const styles = StyleSheet.create({ map: { flex: 1 } });

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { type MapMarkerProps, Marker } from 'react-native-maps';
 import { space, timing } from '@/tokens';
@@ -10,43 +10,40 @@ import { PinFace } from '../marks/PinFace';
 import { usePinLabel } from '../texts';
 import { toLatLng } from './region';
 
-interface Props {
-  marks: Marks;
-  home: Point;
-  scale: number;
-  onPress: (schoolId: string) => void;
-}
-
-export function Markers({ marks, home, scale, onPress }: Props): ReactNode {
+/** The pins, their names and home. */
+export function useMarkers(
+  marks: Marks,
+  home: Point,
+  scale: number,
+  onPress: (schoolId: string) => void,
+): ReactElement[] {
   const labelOf = usePinLabel();
-  return (
-    <>
-      {marks.pins.map(({ pin, look, ...box }) => {
-        const label = labelOf(pin.school, pin.isInBand);
-        return (
-          <Picture
-            key={`${pin.school.id} ${label} ${look} ${pin.isFavorite}`}
-            {...{ box, scale }}
-            place={pin}
-            zIndex={layerOf(look, pin.isInBand)}
-            accessibilityRole="button"
-            accessibilityLabel={label}
-            onPress={() => onPress(pin.school.id)}
-          >
-            <PinFace {...pin} look={look} />
-          </Picture>
-        );
-      })}
-      {marks.names.map(({ key, ...name }) => (
-        <Picture key={key} box={name} scale={scale} place={name.place} zIndex={LAYERS.name} tappable={false}>
-          <NameFace {...name} />
+  return [
+    ...marks.pins.map(({ pin, look, ...box }) => {
+      const label = labelOf(pin.school, pin.isInBand);
+      return (
+        <Picture
+          key={`${pin.school.id} ${label} ${look} ${pin.isFavorite}`}
+          {...{ box, scale }}
+          place={pin}
+          zIndex={layerOf(look, pin.isInBand)}
+          accessibilityRole="button"
+          accessibilityLabel={label}
+          onPress={() => onPress(pin.school.id)}
+        >
+          <PinFace {...pin} look={look} />
         </Picture>
-      ))}
-      <Picture box={marks.home} scale={scale} place={home} zIndex={LAYERS.home} tappable={false}>
-        <HomeFace />
+      );
+    }),
+    ...marks.names.map(({ key, ...name }) => (
+      <Picture key={key} box={name} scale={scale} place={name.place} zIndex={LAYERS.name} tappable={false}>
+        <NameFace {...name} />
       </Picture>
-    </>
-  );
+    )),
+    <Picture key="home station" box={marks.home} scale={scale} place={home} zIndex={LAYERS.home} tappable={false}>
+      <HomeFace />
+    </Picture>,
+  ];
 }
 
 interface PictureProps extends Omit<MapMarkerProps, 'coordinate'> {
