@@ -50,12 +50,12 @@ export async function loadSampleSchools(db: Db, setting: SampleSetting): Promise
 }
 
 /** Adds the sittings of the season under way and the six years before it, where they are not there yet. */
-export async function loadSampleSeason(db: Db, now: Date): Promise<void> {
+export async function loadSampleSeason(db: Db, now: Date, rated = SAMPLE_SCHOOLS): Promise<void> {
   const entryYear = seasonOf(dayOf(now));
   if ((await db.$count(examSessions, gte(examSessions.date, `${entryYear}-01-01`))) > 0) return;
-  const placements = SAMPLE_SCHOOLS.map((school) => placementsOf(school, entryYear - 1));
-  const sittings = SAMPLE_SCHOOLS.flatMap((school) => sittingsOf(school, entryYear));
-  const scores = SAMPLE_SCHOOLS.flatMap((school) => scoreHistoryOf(school, entryYear - 1));
+  const placements = rated.map((school) => placementsOf(school, entryYear - 1));
+  const sittings = rated.flatMap((school) => sittingsOf(school, entryYear));
+  const scores = rated.flatMap((school) => scoreHistoryOf(school, entryYear - 1));
   const classes = placements.flatMap((rows) => rows.classes);
   const passes = placements.flatMap((rows) => rows.passes);
   await insertAll(db, examSessions, sittings);

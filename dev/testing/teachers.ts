@@ -4,7 +4,7 @@ import type { TestServer } from './server';
 
 /** A signed-in teacher, made as the operator makes one: by a row in `teachers`. */
 export async function addTeacher(
-  server: TestServer,
+  server: Pick<TestServer, 'db' | 'signIn'>,
   fields: Partial<typeof teachers.$inferInsert> = {},
   profile?: Parameters<TestServer['signIn']>[0],
 ) {
