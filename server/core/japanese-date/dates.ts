@@ -2,10 +2,13 @@ import { type Day, shiftDay } from '@kayoeru/contract/time';
 import type { Span } from './plain-text';
 import { type DateSetting, WEEKDAYS, type WrittenDate, daysBetween, settleDay, yearOfEra } from './year';
 
-export interface DateMention extends Span {
+interface PlacedDate extends Span {
+  written: WrittenDate;
+}
+
+export interface DateMention extends PlacedDate {
   /** Null where there is no such day, or its weekday fits no near year. */
   day: Day | null;
-  written: WrittenDate;
   /** It closes a range that the mention before it opens. */
   endsRange: boolean;
 }
@@ -26,6 +29,7 @@ const FULL_DATE = new RegExp(
     String.raw`(?:(?<month>\d\d?) ?(?<mark>[月./ -])|\b(?<monthName>${ENGLISH_MONTHS.join('|')})[a-z]{0,6}\.?) ?(?<date>\d\d?)(?!\d|:\d)(?<unit> ?日)?(?<weekday>${WEEKDAY})?`,
   'giu',
 );
+const MAY_HOLD_DATE = /[\da-z)] ?[月./ -] ?\d|[a-z]\d/i;
 const CLOCK = String.raw`\d\d?(?::\d\d|時(?:\d\d?分|半)?)`;
 const LATER_DATE = new RegExp(
   String.raw`(?<joint>(?: ?${CLOCK}(?:～(?:${CLOCK})?)?(?=[ 、,・/]))? ?(?:[、,・/&～–―ー−-]|から|と|および|及び|または)? ?)(?<date>\d\d?)(?!\d|:\d| ?[月/.])(?<unit> ?日(?![間目前後]))?(?<weekday>${WEEKDAY})?`,
@@ -40,26 +44,32 @@ type Parts = Partial<Record<string, string>>;
 /** Every date in a text that `toPlainText` has prepared. */
 export function findDates(text: string, setting: DateSetting): DateMention[] {
   const mentions: DateMention[] = [];
-  function add(written: WrittenDate, start: number, end: number): DateMention {
-    const last = mentions.at(-1);
-    const endsRange = last !== undefined && RANGE_JOINT.test(text.slice(last.end, start));
-    const mention = { start, end, written, endsRange, day: settleDay(written, setting, last?.day ?? null) };
-    mentions.push(mention);
-    return mention;
-  }
-
+  if (!MAY_HOLD_DATE.test(text)) return mentions;
   FULL_DATE.lastIndex = 0;
   for (let match = FULL_DATE.exec(text); match; match = FULL_DATE.exec(text)) {
     const parts: Parts = match.groups ?? {};
     const span = { start: match.index, end: FULL_DATE.lastIndex };
     if (!isDate(parts, text, span)) continue;
-    let last = add({ year: yearOf(parts), month: monthOf(parts), ...dateOf(parts) }, span.start, span.end);
-    for (let later = laterDate(text, last); later; later = laterDate(text, last)) {
-      last = add(later.written, later.start, later.end);
+    const written = { year: yearOf(parts), month: monthOf(parts), date: Number(parts.date), weekday: weekdayOf(parts) };
+    let next: PlacedDate | null = { start: span.start, end: span.end, written };
+    while (next) {
+      const mention = toMention(next, mentions.at(-1), text, setting);
+      mentions.push(mention);
+      FULL_DATE.lastIndex = mention.end;
+      next = laterDate(text, mention);
     }
-    FULL_DATE.lastIndex = last.end;
   }
   return mentions;
+}
+
+function toMention(
+  { start, end, written }: PlacedDate,
+  last: DateMention | undefined,
+  text: string,
+  setting: DateSetting,
+): DateMention {
+  const endsRange = last !== undefined && RANGE_JOINT.test(text.slice(last.end, start));
+  return { start, end, written, endsRange, day: settleDay(written, setting, last?.day ?? null) };
 }
 
 /** Tells a date from a fraction, a decimal, a telephone number or part of an address. */
@@ -81,7 +91,7 @@ function isDate(parts: Parts, text: string, { start, end }: Span): boolean {
 }
 
 /** A day that leaves out its month, as in 9月18日、19日. */
-function laterDate(text: string, last: DateMention): (Span & { written: WrittenDate }) | null {
+function laterDate(text: string, last: DateMention): PlacedDate | null {
   LATER_DATE.lastIndex = last.end;
   const parts: Parts | undefined = LATER_DATE.exec(text)?.groups;
   if (!parts) return null;
@@ -91,7 +101,8 @@ function laterDate(text: string, last: DateMention): (Span & { written: WrittenD
   const isBareLikeLast = joint.trim() !== '' && /\d/.test(text.charAt(last.end - 1)) && /^(?:[ 、,・)]|$)/.test(after);
   if (!parts.unit && !parts.weekday && !isBareLikeLast && !LIST_GOES_ON.test(after)) return null;
 
-  const { date, weekday } = dateOf(parts);
+  const date = Number(parts.date);
+  const weekday = weekdayOf(parts);
   const month = date > last.written.date ? last.written.month : (last.written.month % 12) + 1;
   const year = last.day ? Number(last.day.slice(0, 4)) + (month < last.written.month ? 1 : 0) : undefined;
   return {
@@ -111,23 +122,25 @@ function monthOf({ month, monthName }: Parts): number {
   return monthName ? ENGLISH_MONTHS.indexOf(monthName.toLowerCase()) + 1 : Number(month);
 }
 
-function dateOf(parts: Parts): Pick<WrittenDate, 'date' | 'weekday'> {
-  const date = Number(parts.date);
+function weekdayOf(parts: Parts): number | undefined {
   const name = parts.bracketed ?? parts.bare;
-  if (!name) return { date };
-  const english = ENGLISH_WEEKDAYS.indexOf(name.slice(0, 3).toLowerCase());
-  return { date, weekday: english >= 0 ? english : WEEKDAYS.indexOf(name.charAt(0)) };
+  if (!name) return undefined;
+  const japanese = WEEKDAYS.indexOf(name.charAt(0));
+  return japanese >= 0 ? japanese : ENGLISH_WEEKDAYS.indexOf(name.slice(0, 3).toLowerCase());
 }
 
 const LONGEST_LISTED_RANGE = 14;
 
 /** The days that mentions name. A range of up to two weeks gives every day, and a longer one its two ends. */
 export function listDays(mentions: readonly DateMention[]): Day[] {
-  return mentions.flatMap(({ day, endsRange }, index) => {
-    const first = endsRange ? mentions[index - 1]?.day : null;
-    if (!day) return [];
-    const length = first ? daysBetween(first, day) : 0;
-    if (!first || length < 1 || length > LONGEST_LISTED_RANGE) return [day];
-    return Array.from({ length }, (_, offset) => shiftDay(first, offset + 1));
-  });
+  const days: Day[] = [];
+  for (const [index, { day, endsRange }] of mentions.entries()) {
+    if (!day) continue;
+    const first = (endsRange && mentions[index - 1]?.day) || day;
+    const length = daysBetween(first, day);
+    if (length <= LONGEST_LISTED_RANGE)
+      for (let offset = 1; offset < length; offset++) days.push(shiftDay(first, offset));
+    days.push(day);
+  }
+  return days;
 }

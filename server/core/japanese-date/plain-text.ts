@@ -5,10 +5,12 @@ const ALREADY_PLAIN = /^[!-}ぁ-ゖァ-ー一-鿿、。「」【】]*$/;
 /** Text in one width, with one kind of tilde and single spaces. Dates and times are found in this form. */
 export function toPlainText(text: string): string {
   if (ALREADY_PLAIN.test(text)) return text;
-  return text
-    .replace(ALL_BUT_NUMBERED_MARKS, (run) => run.normalize('NFKC'))
+  const narrowed = /[①-⒛]/.test(text)
+    ? text.replace(ALL_BUT_NUMBERED_MARKS, (run) => run.normalize('NFKC'))
+    : text.normalize('NFKC');
+  return narrowed
     .replace(/[~〜∼〰]/g, '～')
-    .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
+    .replace(/[\s\p{Cc}\p{Cs}\u200b]+/gu, ' ')
     .trim();
 }
 

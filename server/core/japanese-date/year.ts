@@ -1,5 +1,4 @@
 import { DAY_MS, type Day } from '@kayoeru/contract/time';
-import { inRange, minBy } from 'es-toolkit';
 
 /** What settles the year of a date that is written without one. */
 export interface DateSetting {
@@ -35,8 +34,10 @@ const JUST_PAST_DAYS = 45;
 export function settleDay(written: WrittenDate, setting: DateSetting, previous: Day | null): Day | null {
   if (written.year !== undefined) return dayIn(written.year, written);
   if (written.weekday !== undefined) {
-    const around = (day: Day): Day | null => dayWithin(written, day, -MOST_DAYS_BACK, MOST_DAYS_AHEAD);
-    return around(setting.seenOn) ?? (previous && dayWithin(written, previous, 0, JUST_PAST_DAYS));
+    return (
+      dayWithin(written, setting.seenOn, -MOST_DAYS_BACK, MOST_DAYS_AHEAD) ??
+      (previous && dayWithin(written, previous, 0, JUST_PAST_DAYS))
+    );
   }
   if (previous) return dayWithin(written, previous, -120, 245);
   if (setting.looksBack) return dayWithin(written, setting.seenOn, -364, 1);
@@ -64,30 +65,41 @@ function dayInSchoolYear(schoolYear: number, written: WrittenDate): Day | null {
 }
 
 function dayWithin(written: WrittenDate, anchor: Day, least: number, most: number): Day | null {
-  const [year, anchorTime] = [Number(anchor.slice(0, 4)), Date.parse(anchor)];
-  const distanceIn = (each: number): number => (Date.UTC(each, written.month - 1, written.date) - anchorTime) / DAY_MS;
-  const years = [year - 2, year - 1, year, year + 1].filter(
-    (each) => inRange(distanceIn(each), least, most + 1) && existsIn(each, written),
-  );
-  const nearest = minBy(years, (each) => Math.abs(distanceIn(each)));
-  return nearest === undefined ? null : dayIn(nearest, written);
+  const anchorYear = Number(anchor.slice(0, 4));
+  const anchorCount = countOfDay(anchor);
+  let nearest: { day: Day; distance: number } | undefined;
+  for (let year = anchorYear - 2; year <= anchorYear + 1; year++) {
+    const offset = dayCount(year, written.month, written.date) - anchorCount;
+    const day = offset >= least && offset <= most ? dayIn(year, written) : null;
+    if (day && Math.abs(offset) < (nearest?.distance ?? Infinity)) nearest = { day, distance: Math.abs(offset) };
+  }
+  return nearest?.day ?? null;
 }
 
-function existsIn(year: number, { month, date, weekday }: WrittenDate): boolean {
-  const midnight = new Date(Date.UTC(year, month - 1, date));
-  return midnight.getUTCMonth() === month - 1 && (weekday === undefined || midnight.getUTCDay() === weekday);
+function dayIn(year: number, { month, date, weekday }: WrittenDate): Day | null {
+  const count = dayCount(year, month, date);
+  const isInMonth = date >= 1 && count < dayCount(year, month + 1, 1);
+  if (!isInMonth || (weekday !== undefined && (count + THURSDAY - weekday) % 7 !== 0)) return null;
+  return `${year}-${String(month).padStart(2, '0')}-${String(date).padStart(2, '0')}`;
 }
 
-function dayIn(year: number, written: WrittenDate): Day | null {
-  if (!existsIn(year, written)) return null;
-  return `${year}-${String(written.month).padStart(2, '0')}-${String(written.date).padStart(2, '0')}`;
+const THURSDAY = 4;
+
+/** Days since Thursday 1 January 1970. */
+function dayCount(year: number, month: number, date: number): number {
+  return Date.UTC(year, month - 1, date) / DAY_MS;
+}
+
+function countOfDay(day: Day): number {
+  return dayCount(Number(day.slice(0, 4)), Number(day.slice(5, 7)), Number(day.slice(8, 10)));
 }
 
 export function daysBetween(from: Day, to: Day): number {
-  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+  return countOfDay(to) - countOfDay(from);
 }
 
-const SCHOOL_YEAR = /(?:(20\d\d)|(令和|平成|R) ?(元|\d\d?)) ?(?:\([^)]{1,8}\))? ?年度(.{0,8}(?:入試|入学|募集|受験))?/;
+const SCHOOL_YEAR =
+  /(?:(20\d\d)|(令和|平成|R) ?(元|\d\d?)) ?(?:\([^)]{1,8}\))? ?年度([^年]{0,8}(?:入試|入学|募集|受験(?!生)))?/;
 
 /** The school year that a heading names. 2028年度入試 is the year of entry, whose events come the year before. */
 export function findSchoolYear(plainText: string): number | undefined {

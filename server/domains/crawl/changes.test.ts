@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { addEvent } from '@kayoeru/dev/testing/rows';
 import { startTestServer } from '@kayoeru/dev/testing/server';
 import { HOME, type TestPage, addSchoolWithSite, answer, newsList, schedule } from '@kayoeru/dev/testing/site';
@@ -143,6 +144,21 @@ test('a post moves one event and calls off another, though the schedule lags beh
     { id: school.first[1]?.id, capacityStatus: 'cancelled_event' },
     { id: school.first[2]?.id, capacityStatus: 'cancelled_event' },
   ]);
+});
+
+test('what a database cannot hold does not keep the rest of a site from being stored', async () => {
+  const school = await crawledSchool(TALK);
+  const event = { '@type': 'Event', name: '見学会', startDate: '2027-07-03', location: '本校\0\ud83d' };
+  const dates = ['Wed, 30 Nov -0001 00:00:00 +0000', '0000-01-01T00:00:00Z', 'Sat, 01 Jan 99999 00:00:00 GMT'];
+  const items = dates.map(
+    (date, n) => `<item><title>記事${n}</title><link>/p/${n}</link><pubDate>${date}</pubDate></item>`,
+  );
+  school.pages['/news'] = `<rss version="2.0"><channel><title>青葉</title>${items.join('')}</channel></rss>`;
+  await school.publish(
+    `<script type="application/ld+json">${JSON.stringify(event)}</script><a href="/${randomBytes(3000).toString('hex')}">説明会</a>`,
+  );
+  expect(await school.events()).toMatchObject([{ venue: '講堂' }, { title: '見学会', venue: '本校' }]);
+  expect((await school.parent.get('/news')).body.news).toHaveLength(4);
 });
 
 test('only new news reaches the digest, whatever becomes of the addresses', async () => {

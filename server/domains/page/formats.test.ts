@@ -10,9 +10,10 @@ const TALK = '<p>学校説明会 6月12日（土）14:00</p>';
 test.each([
   ['Shift_JIS', 'SJIS'],
   ['EUC-JP', 'EUCJP'],
-] as const)('%s is decoded', async (charset, encoding) => {
+] as const)('%s is decoded, declared or not', async (charset, encoding) => {
   const head = `<meta http-equiv="Content-Type" content="text/html; charset=${charset}">`;
-  expect(await eventsOn(encode(head + TALK, encoding))).toEqual(['06-12 14:00 学校説明会']);
+  for (const page of [head + TALK, TALK])
+    expect(await eventsOn(encode(page, encoding))).toEqual(['06-12 14:00 学校説明会']);
 });
 
 test('garbled text is refused, not read', async () => {
@@ -34,6 +35,18 @@ test('JSON-LD and the text of the page describe one event', async () => {
       `<script type="application/ld+json">${graph}</script><script type="application/ld+json">{"startDate</script>${TALK}`,
     ),
   ).toEqual(['06-12 14:00 学校説明会 | ends 15:30 | at 講堂 | opens 05-12 09:00 | book /form | is full']);
+});
+
+test('a day from 00:00 to 23:59 in JSON-LD has no time', async () => {
+  const event = {
+    '@type': 'Event',
+    name: '文化祭',
+    startDate: '2027-09-18T00:00:00+09:00',
+    endDate: '2027-09-18T23:59:59+09:00',
+  };
+  expect(await eventsOn(`<script type="application/ld+json">${JSON.stringify(event)}</script>`)).toEqual([
+    '09-18 文化祭',
+  ]);
 });
 
 test('iCalendar times are JST, with a zone or without', async () => {

@@ -77,6 +77,56 @@ test.each<[string, string, string[]]>([
     ['06-12 学校説明会'],
   ],
   [
+    'tabs that only their order ties to their panels',
+    `<ul><li>高等学校<li>中学校</ul><div><div class=tab-panel>学校説明会 6/19(土)</div><div class=tab-panel>学校説明会 6/12(土)</div></div>`,
+    ['06-12 学校説明会'],
+  ],
+  [
+    'a column for each school',
+    `<table><tr><th><th>中学校<th>高等学校<tr><th>体験入学<td>6/5(土)<br>10/2(土)<td>10/23(土)<br>11/27(土)</table>`,
+    ['06-05 体験入学', '10-02 体験入学'],
+  ],
+  [
+    'a tick for each school',
+    `<table><tr><th>月日<th>曜<th>名称<th>中学<th>高校<tr><td>7月4日<td>日<td>進学フェア<td><td>○<tr><td>8月21日・22日<td>土・日<td>私学展<td>○<td>○</table>`,
+    ['08-21 私学展', '08-22 私学展'],
+  ],
+  [
+    'a row that stacks its dates, times and booking days',
+    `<table><tr><th>名称<th>開催日<th>時間<th>予約開始<tr><td>入試問題<br>説明会<td>5/8(土)<br>6/12(土)<td>10:00～<br>14:00～<td>4/8<br>5/12</table>`,
+    ['05-08 10:00 入試問題説明会 | opens 04-08', '06-12 14:00 入試問題説明会 | opens 05-12'],
+  ],
+  [
+    'clubs that are booked apart',
+    `<h2>部活動体験会</h2><table><tr><th>部活動<th>実施日<th>状況<tr><td>野球部<td>6/19(土)<td>満席<tr><td>科学部<td>6/19(土)<td>受付中</table>`,
+    ['06-19 部活動体験会 野球部 | is full', '06-19 部活動体験会 科学部 | is available'],
+  ],
+  [
+    'other dates beside the one that is labelled',
+    `<h2>文化祭</h2><dl><dt>入場券配付<dd>9月10日（金）<dt>開催日<dd>9月25日（土）<dt>写真展示<dd>9月27日（月）</dl>`,
+    ['09-25 文化祭'],
+  ],
+  [
+    'a page whose title could be a label',
+    `<title>イベント｜青葉中学校</title><div><p>JUN</p><p>12</p><p>SAT</p></div><p>学校説明会</p>`,
+    ['06-12 学校説明会'],
+  ],
+  [
+    'a list that names each event once',
+    `<p>学校説明会 第1回 6/12(土)<br>第2回 10/9(土)<br>文化祭 9/18(土)<br>9/19(日)</p>`,
+    ['06-12 学校説明会 第1回', '10-09 第2回 学校説明会', '09-18 文化祭', '09-19 文化祭'],
+  ],
+  [
+    'a day over its events',
+    `<h3>11月21日（日）</h3><ul><li>入試体験会 8:30<li>入試説明会 9:00</ul>`,
+    ['11-21 08:30 入試体験会', '11-21 09:00 入試説明会'],
+  ],
+  [
+    'a public school’s numbered notice',
+    `<h2>入学者選抜に係る学校説明会について</h2><p>１　期　日<p>７月２９日（木）９：３０<p>２　会　場　市民会館`,
+    ['07-29 09:30 学校説明会 | at 市民会館'],
+  ],
+  [
     'a booking service’s list',
     `<h1>イベント一覧</h1><table><tr><td>受付中</td><td>【6年生対象】第1回入試説明会</td><td>開催日時：2027/10/09(土) 10:00 ～ 11:30<br>受付期間：2027/04/01(木) 09:00 ～ 2027/10/08(金) 23:59</td></tr>
      <tr><td>満員</td><td>部活動体験</td><td>開催日時：2027/07/03(土) 13:00 ～ 15:00</td></tr></table>`,
@@ -93,7 +143,7 @@ test.each<[string, string, string[]]>([
   ],
   [
     'the year’s calendar',
-    `<h1>年間行事</h1><ul><li>4月8日 入学式</li><li>5月20日 芸術鑑賞</li><li>9月18日 文化祭</li><li>10月2日 合唱祭（非公開）</li></ul>`,
+    `<h1>年間行事</h1><ul><li>4月8日 入学式</li><li>5月20日 芸術鑑賞</li><li>6月5日 奨学金説明会</li><li>9月18日 文化祭</li><li>10月2日 合唱祭（非公開）</li></ul>`,
     ['09-18 文化祭'],
   ],
   [

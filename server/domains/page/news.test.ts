@@ -32,6 +32,26 @@ test.each([
     `<div><div><img src=a.jpg alt=""><p>2027-04-10</p><h3>第１回学校説明会の予約を開始しました</h3><p>今年も…</p><a href=/n/2>続きを読む</a></div>
      <div><p>2027-04-08</p><h3>入学式</h3><p>桜の下で…</p><a href=/n/1>続きを読む</a></div></div><p>最終更新 2027.04.12</p>`,
   ],
+  [
+    'a table with headers',
+    `<h2>入試に関するお知らせ</h2><table><tr><th>件名<th>分類<th>掲載日
+     <tr><td><a href=/n/2>第１回学校説明会の予約を開始しました</a><td>入学希望の方<td>2027年4月10日（土）
+     <tr><td><a href=/n/1>入学式</a><td>日々の様子<td>2027年4月8日（木）</table>`,
+  ],
+  [
+    'a blog with bylines',
+    `<article><h2><a href=/n/2>第１回学校説明会の予約を開始しました</a></h2><p>投稿日時 : 04/10 教頭 カテゴリ:<a href=/c>入学希望の方</a></p></article>
+     <article><h2><a href=/n/1>入学式</a></h2><p>投稿日時 : 04/08 教頭</p></article>`,
+  ],
+  [
+    'lines with a linked or pictured category',
+    `<dl><dt>2027.04.10<dd><a href=/category/exam/>入試広報</a><a href=/n/2>第１回学校説明会の予約を開始しました</a>
+     <dt>2027.04.08<dd><img alt=行事><a href=/n/1>入学式</a></dl>`,
+  ],
+  [
+    'cards with the year after the day',
+    `<a href=/n/2><p>04.10 2027</p><p>第１回学校説明会の予約を開始しました</p></a><a href=/n/1><p>04.08 2027</p><p>入学式</p></a>`,
+  ],
 ])('news as %s', async (_, html) => {
   expect(await newsOn(html)).toEqual(ITEMS);
   expect(await eventsOn(html)).toEqual([]);

@@ -2,7 +2,7 @@ import type { Day } from '@kayoeru/contract/time';
 import { maxBy } from 'es-toolkit';
 import { type Block, type Line, STYLED_RANK, isLine, linesOf } from './outline';
 import { type FoundNews, type PageSetting, resolveLink, toHeadline } from './reading';
-import { MAY_HOLD_DATE, type Stamp, type Stamps, stampsOf } from './stamps';
+import { MAY_HOLD_DATE, type Stamp, type Stamps, stampsOf, withoutCategories } from './stamps';
 import { fieldOfLabel } from './wording/labels';
 import { CATEGORY, NEWS_HEADING, READ_MORE } from './wording/news';
 
@@ -14,6 +14,8 @@ interface Post {
 }
 
 const MOST_LINES_IN_LIST_ITEM = 12;
+const CATEGORY_ADDRESS = /(?:category|cat|tag)[/=][^/]*\/?$/;
+const BYLINE = /投稿[日者]|カテゴリ|最終更新/;
 
 /** Takes a page's dated posts out of its outline, and gives them and what is left. */
 export function splitOffPosts(outline: Block[], setting: PageSetting): { posts: Post[]; rest: Block[] } {
@@ -78,10 +80,13 @@ function canBeTitle({ text, role, rank }: Line): boolean {
   return !headsTheList && !fieldOfLabel(text, false);
 }
 
+function isWordy({ text }: Line): boolean {
+  return text.length > 8;
+}
+
 function titleOf(item: Block[], stamp: Stamp): Line | undefined {
-  const isWordy = ({ text }: Line): boolean => text.length > 8;
-  if (isWordy(stamp.rest)) return stamp.rest;
-  const lines = linesOf(item);
+  if (isWordy(stamp.rest) && !BYLINE.test(stamp.line.text)) return stamp.rest;
+  const lines = linesOf(item).filter((line) => line === stamp.line || line.role !== 'term' || line.links.length > 0);
   const at = lines.indexOf(stamp.line);
   const near = lines
     .with(at, stamp.rest)
@@ -95,7 +100,7 @@ function titleOf(item: Block[], stamp: Stamp): Line | undefined {
 function toPost(item: Block[], stamp: Stamp, title: Line, setting: PageSetting): Post | null {
   const lines = linesOf(item);
   const link =
-    maxBy([...title.links], ({ text }) => text.length) ??
+    maxBy([...title.links], ({ text, href }) => (CATEGORY_ADDRESS.test(href) ? 0 : text.length)) ??
     lines.find(({ text }) => /^(?:続き|詳|.*more)/i.test(text))?.links[0];
   // A standing page may bear the day on which it was first put up, years ago.
   if (!stamp.isAmongNews && (!link || title.rank === 1)) return null;
@@ -104,11 +109,17 @@ function toPost(item: Block[], stamp: Stamp, title: Line, setting: PageSetting):
     { ...title, links: [], rank: 1 },
     ...replaceLines(item, (line) => (line === stamp.line || line === title ? [] : line)),
   ];
+  // Beside the link to a post, other links are its categories.
+  const headline = link && title.links.length > 1 && isAllLinks(title) ? link.text : withoutCategories(title).written;
   const mayTellOfEvent = linesOf(body).some(({ text }) => MAY_HOLD_DATE.test(text) || text.includes('中止'));
   return {
-    news: { title: toHeadline(title.written), url, publishedAt: stamp.day },
+    news: { title: toHeadline(headline) || toHeadline(title.written), url, publishedAt: stamp.day },
     body: mayTellOfEvent ? body : null,
   };
+}
+
+function isAllLinks({ written, links }: Line): boolean {
+  return links.reduce((rest, { text }) => rest.replace(text.trim(), ''), written).trim() === '';
 }
 
 function replaceLines(blocks: Block[], replace: (line: Line) => Block): Block[] {

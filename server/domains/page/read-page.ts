@@ -1,4 +1,5 @@
 import { decodeBuffer } from 'encoding-sniffer';
+import { readHtml } from './formats/html';
 import { type PageSetting, type Reading, UnreadablePage } from './reading';
 
 export const LARGEST_PAGE_BYTES = 10 * 1024 * 1024;
@@ -13,7 +14,7 @@ export interface PageOptions extends PageSetting {
 const FEED = /^\s*(?:<[?!][^>]*>\s*)*<(?:rss|feed|rdf:RDF)[\s>]/;
 const NOTHING_ELSE = { news: [], links: [] };
 
-/** Reads HTML, a feed, an iCalendar file or a PDF. Each format's library is loaded when it is first met. */
+/** Reads HTML, a feed, an iCalendar file or a PDF. The rarer formats' libraries are loaded when first needed. */
 export async function readPage(bytes: Buffer, { charset, selector, ...setting }: PageOptions): Promise<Reading> {
   if (bytes.length > LARGEST_PAGE_BYTES) throw new UnreadablePage('The page is larger than 10 MB.');
   if (bytes.subarray(0, 5).toString() === '%PDF-') {
@@ -21,8 +22,7 @@ export async function readPage(bytes: Buffer, { charset, selector, ...setting }:
     return { ...NOTHING_ELSE, ...(await unlessBroken('PDF', () => readPdf(bytes, setting))) };
   }
 
-  const text = decodeBuffer(bytes, { transportLayerEncodingLabel: charset, defaultEncoding: 'utf-8', maxBytes: 8192 });
-  if (isGarbled(text)) throw new UnreadablePage('The page is not text, or is not in the encoding that it declares.');
+  const text = decode(bytes, charset);
   if (/^\s*BEGIN:VCALENDAR/.test(text)) {
     const { readCalendar } = await import('./formats/calendar');
     return { ...NOTHING_ELSE, ...(await unlessBroken('calendar', () => readCalendar(text, setting))) };
@@ -31,8 +31,18 @@ export async function readPage(bytes: Buffer, { charset, selector, ...setting }:
     const { readFeed } = await import('./formats/feed');
     return unlessBroken('feed', () => readFeed(text, setting));
   }
-  const { readHtml } = await import('./formats/html');
   return readHtml(text, setting, selector);
+}
+
+// EUC-JP comes before Shift_JIS, as which it would pass for half-width kana.
+const UNDECLARED_ENCODINGS = ['utf-8', 'euc-jp', 'shift_jis'];
+
+function decode(bytes: Buffer, charset: string | undefined): string {
+  for (const defaultEncoding of UNDECLARED_ENCODINGS) {
+    const text = decodeBuffer(bytes, { transportLayerEncodingLabel: charset, defaultEncoding });
+    if (!isGarbled(text)) return text;
+  }
+  throw new UnreadablePage('The page is not text, or is not in the encoding that it declares.');
 }
 
 /** A stray bad byte, as where an excerpt was cut, does not spoil a page. */

@@ -63,11 +63,14 @@ export interface Reading extends EventReading {
 /** The bytes arrived, but hold no text that can be used. */
 export class UnreadablePage extends Error {}
 
+// PostgreSQL cannot index a much longer one.
+const LONGEST_ADDRESS = 2000;
+
 /** The web address that a link leads to, or null for any other kind of link. */
 export function resolveLink(href: string, base: string | undefined): string | null {
   const url = URL.parse(href, base);
   if (!url) return base === undefined ? href : null;
-  return /^https?:$/.test(url.protocol) ? url.href : null;
+  return /^https?:$/.test(url.protocol) && url.href.length <= LONGEST_ADDRESS ? url.href : null;
 }
 
 const LONGEST_HEADLINE = 200;

@@ -2,7 +2,7 @@ import type { Day } from '@kayoeru/contract/time';
 import { type DateMention, findDates } from '../../core/japanese-date/dates';
 import { toPlainText } from '../../core/japanese-date/plain-text';
 import { daysBetween } from '../../core/japanese-date/year';
-import { type Block, type Line, isLine, lineOf } from './outline';
+import { type Block, type Line, isLine } from './outline';
 import { fieldOfLabel } from './wording/labels';
 import { namesEvent } from './wording/names';
 import { CATEGORY, NEWS_HEADING } from './wording/news';
@@ -20,9 +20,10 @@ export interface Stamp {
 export type Stamps = Map<Block, Stamp[]>;
 
 export const MAY_HOLD_DATE = /\d ?[月./-] ?\d/;
-const MAY_HOLD_YEAR = /\d\d[年./-] ?\d\d?[月./-]|[和R] ?\d/;
+const MAY_BE_STAMP = /\d\d[年./-] ?\d\d?[月./-]|[和R] ?\d|投稿日/;
+const YEAR_LAST = /^(\d\d?[./]\d\d?) (20\d\d)$/;
 const EVENT_LABEL = /開催|実施|日 ?[時程]|期|予約|申|受付|締|変更/;
-const BEFORE_STAMP = /(?:(?:投稿|掲載|公開)日:?)? ?[([【]?$/;
+const BEFORE_STAMP = /(?:(?:投稿|掲載|公開)日時? ?:?)? ?[([【]?$/;
 const AFTER_STAMP = /^(?: \d\d:\d\d)? ?(?:更新|掲載)?[)\]】]?/;
 const OLDEST_WITHOUT_YEAR_DAYS = 120;
 
@@ -62,19 +63,20 @@ function headingOf(block: Block): Line | undefined {
 }
 
 function stampOf(line: Line, isAmongNews: boolean, seenOn: Day): Stamp | null {
-  const { text } = line;
-  if (!(isAmongNews ? MAY_HOLD_DATE : MAY_HOLD_YEAR).test(text)) return null;
+  const text = line.text.replace(YEAR_LAST, '$2.$1');
+  if (!(isAmongNews ? MAY_HOLD_DATE : MAY_BE_STAMP).test(text)) return null;
   const dates = findDates(text, { seenOn, looksBack: true });
   const date = [dates[0], dates.at(-1)].find((each) => each && standsApart(each, text));
   if (!date?.day || date.day > seenOn) return null;
 
   const hasYear = date.written.year !== undefined;
-  const isWrittenAsStamp = hasYear && (date.written.weekday === undefined || !text.includes('月'));
+  const isWrittenAsStamp =
+    text.includes('投稿日') || (hasYear && (date.written.weekday === undefined || !text.includes('月')));
   const isLikelyToCome = !hasYear && daysBetween(date.day, seenOn) > OLDEST_WITHOUT_YEAR_DAYS && namesEvent(text);
   if (isAmongNews ? isLikelyToCome : !isWrittenAsStamp) return null;
 
   const rest = `${text.slice(0, date.start).replace(BEFORE_STAMP, '')} ${text.slice(date.end).replace(AFTER_STAMP, '')}`;
-  return { line, day: date.day, hasYear, isAmongNews, rest: lineOf(asWritten(withoutCategories(rest), line), line) };
+  return { line, day: date.day, hasYear, isAmongNews, rest: withoutCategories(line, rest) };
 }
 
 /** A stamp begins or ends its line, and is no part of a sentence or a range. */
@@ -85,17 +87,20 @@ function standsApart({ start, end, written }: DateMention, text: string): boolea
   return written.year !== undefined && after.replace(AFTER_STAMP, '') === '' && !/[:は～]$|更新日?$/.test(before);
 }
 
-function withoutCategories(text: string): string {
+/** A line, or a part of its text, without the badges before and after a headline. */
+export function withoutCategories(line: Line, text = line.text): Line {
   const words = text
     .replace(/^[ |:・■●◆▶-]+| new!?$/gi, '')
     .trim()
     .split(' ');
   const first = words.findIndex((word) => !CATEGORY.test(word));
-  return first < 0 ? '' : words.slice(first).join(' ');
+  const rest = first < 0 ? '' : words.slice(first).join(' ');
+  return rest === line.text ? line : { ...line, text: rest, written: asWritten(rest, line) };
 }
 
 /** Finds a part of a line's plain text again in the school's own characters. */
 function asWritten(part: string, { text, written }: Line): string {
+  if (written.includes(part)) return part;
   const spaced = written.replace(/\s+/g, (gap) => (gap === '　' ? gap : ' ')).trim();
   const start = text.lastIndexOf(part);
   const candidates = [spaced.slice(start, start + part.length), spaced.slice(start)];

@@ -1,5 +1,7 @@
 import { type Block, type Line, STYLED_RANK, isLine } from '../outline';
 import { type Field, fieldOfLabel } from '../wording/labels';
+import { namesEvent } from '../wording/names';
+import { readSeats } from '../wording/seats';
 import { IS_BOOKING } from './booking-link';
 import { type Fact, NAME_RANK, ROUND_RANK, groupOf, isDated, rankOf } from './facts';
 import { keepTogether, readLine } from './line';
@@ -10,7 +12,7 @@ import { bindToSlots } from './slots';
 export function readBlocks(blocks: readonly Block[], outer: Field | undefined, setting: SentenceSetting): Fact[] {
   const facts: Fact[] = [];
   let ofSection: Field | undefined;
-  let ofNext: Field | undefined;
+  let ofNext = trailingLabelOf(blocks);
   for (const block of blocks) {
     const rank = isLine(block) ? block.rank : undefined;
     const label = isLine(block) && block !== blocks.at(-1) ? labelOf(block) : undefined;
@@ -27,8 +29,18 @@ export function readBlocks(blocks: readonly Block[], outer: Field | undefined, s
 }
 
 function labelOf({ text, links, role, rank }: Line): Field | undefined {
+  const field = fieldOfLabel(text, role === 'term' || rank !== undefined);
+  // A page's title labels nothing, and a heading such as イベント stands over more than names.
+  if (!field || (rank !== undefined && (rank <= 1 || (field === 'title' && !text.includes('名'))))) return undefined;
   const isButton = links.length > 0 && role !== 'term' && IS_BOOKING.test(text) && !/開始|期間|締/.test(text);
-  return isButton ? undefined : fieldOfLabel(text, role === 'term' || rank !== undefined);
+  const isBadge = text.endsWith('終了') && readSeats(text) && (role !== 'term' || namesEvent(text));
+  return isButton || isBadge ? undefined : field;
+}
+
+/** A button may read 6/4 10:00 and, on its second line, 受付開始. */
+function trailingLabelOf([, second, third]: readonly Block[]): Field | undefined {
+  const isLast = isLine(second) && third === undefined;
+  return isLast && /^\D{2,8}開始(?:予定)?$/.test(second.text) && IS_BOOKING.test(second.text) ? 'booking' : undefined;
 }
 
 /** A heading such as 申込方法 belongs to the event before it, but not to that event's last subsection. */

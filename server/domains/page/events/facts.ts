@@ -42,13 +42,17 @@ export interface HeadingFact {
 export interface DaysFact {
   kind: 'days';
   days: Day[];
-  /** Set for a period too long to list day by day. */
+  /** Set for a period that cannot be listed day by day. */
   lastDay?: Day;
   /** A label says that this is when something is held. */
   isLabelled: boolean;
+  /** How it differs from a plain day with its weekday. */
+  looseness: Looseness[];
   isYearAssumed: boolean;
   text: string;
 }
+
+export type Looseness = 'no-weekday' | 'range' | 'after-words' | 'in-prose';
 
 export interface GroupFact {
   kind: 'group';

@@ -12,12 +12,19 @@ import {
   isDated,
   rankOf,
 } from './facts';
+import { carryDate, carryNames, withoutOtherItems } from './neighbours';
 import { type Scope, enter, shared, withDetails } from './scope';
 import { shareOut, withoutLocal } from './share';
 
-/** Dates with all that the page says about them, and remarks that name an event but give no date. */
+/** A date with all that the page says about it. */
+export interface Entry {
+  date: DaysFact;
+  scope: Scope;
+}
+
 export interface Gathered {
-  entries: { date: DaysFact; scope: Scope }[];
+  entries: Entry[];
+  /** These name an event but give no date. */
   remarks: Scope[];
 }
 
@@ -86,7 +93,10 @@ function datesComeFirst(facts: Fact[], rank: number, scope: Scope): boolean {
       return rankOf(fact) > Math.max(rank, NAME_RANK) && dateCountOf(fact) <= MOST_DATES_BEFORE_NAME ? 'D' : 'X';
     })
     .join('');
-  const isSubheading = rank < NAME_RANK && hasOwnTitle(scope);
+  const namesNothing = !facts.some(
+    (fact) => fact.kind === 'heading' && fact.rank === rank && (fact.name ?? fact.details.round),
+  );
+  const isSubheading = hasOwnTitle(scope) || (scope.title !== undefined && namesNothing);
   if (/^D+H+$/.test(order)) return rank >= NAME_RANK || (!isSubheading && order.endsWith('DH'));
   return order.startsWith('D') && order.endsWith('DH') && !order.includes('X');
 }
@@ -117,7 +127,10 @@ function cutAtHeadings(facts: Fact[], rank: number): Section[] {
 }
 
 /** Facts with no heading among them: dates, and details around them. */
-function gatherEntries(facts: Fact[], scope: Scope, found: Gathered): void {
+function gatherEntries(written: Fact[], scope: Scope, found: Gathered): void {
+  const own = withoutOtherItems(written);
+  const named = hasOwnTitle(scope) ? own : carryNames(own);
+  const facts = scope.title ? named : carryDate(named);
   const entries = shareOut(facts);
   if (entries.length === 0) found.remarks.push(withDetails(scope, detailsOf(facts)));
   const common = entries.length > 1 ? shared(scope) : scope;

@@ -1,4 +1,5 @@
-import { findSchoolYear } from '../../../core/japanese-date/year';
+import { toPlainText } from '../../../core/japanese-date/plain-text';
+import { findSchoolYear, schoolYearOf } from '../../../core/japanese-date/year';
 import { type Line, STYLED_RANK } from '../outline';
 import { type Field, splitAtLabels } from '../wording/labels';
 import { WEB_ADDRESS, findBookingLink } from './booking-link';
@@ -6,18 +7,20 @@ import { type Details, type Fact, NAME_RANK, ROUND_RANK, detailsOf, factsOf, gro
 import { type SentenceSetting, readSentence } from './sentence';
 import { bindToSlots } from './slots';
 
-const SENTENCE_END = /(?<=。(?!\))|(?:変更し|延期し|中止し|とし|となり|ますが|ましたが|開催し|実施し|行い)、)/;
+const SENTENCE_END =
+  /(?:。(?!\))|(?:変更し|延期し|中止し|とし|となり|ますが|ましたが)、|(?:開催し|実施し|行い)、(?![^。]{0,200}ました))(?!$)/g;
 const LONGEST_SENTENCE = 600;
 
 /** The facts of one line, whose label, if it has one, names `field`. */
 export function readLine(line: Line, field: Field | undefined, setting: SentenceSetting): Fact[] {
-  if (line.text.includes('年度')) setting.schoolYear = findSchoolYear(line.text) ?? setting.schoolYear;
+  if (line.text.includes('年度')) setting.schoolYear = schoolYearIn(line, setting);
   const hasAddress = line.text.includes('://');
   const text = withMonth(hasAddress ? line.text.replace(WEB_ADDRESS, '') : line.text, setting);
+  const sentences = text.replace(SENTENCE_END, '$&\n');
   const facts =
-    /[。、]./.test(text) && SENTENCE_END.test(text.slice(0, -1))
-      ? text.split(SENTENCE_END).flatMap((sentence) => keepTogether(readClauses(sentence.trim(), field, setting)))
-      : readClauses(text, field, setting);
+    sentences === text
+      ? readClauses(text, field, setting)
+      : sentences.split('\n').flatMap((sentence) => keepTogether(readClauses(sentence.trim(), field, setting)));
   const bookingHref = line.links.length > 0 || hasAddress ? findBookingLink(line, field) : undefined;
   if (bookingHref) facts.push({ kind: 'details', details: { bookingHref } });
 
@@ -37,9 +40,14 @@ export function keepTogether(facts: Fact[]): Fact[] {
 
 function readClauses(sentence: string, field: Field | undefined, setting: SentenceSetting): Fact[] {
   const facts: Fact[] = [];
-  for (const clause of splitAtLabels(sentence.slice(0, LONGEST_SENTENCE), field))
-    facts.push(...readSentence(clause, setting));
+  const text = sentence.length > LONGEST_SENTENCE ? toPlainText(sentence.slice(0, LONGEST_SENTENCE)) : sentence;
+  for (const clause of splitAtLabels(text, field)) facts.push(...readSentence(clause, setting));
   return bindToSlots(facts, 'sentence');
+}
+
+function schoolYearIn({ text, rank }: Line, { seenOn, schoolYear }: SentenceSetting): number | undefined {
+  const headsLastYear = rank !== undefined && /[昨前]年度/.test(text);
+  return headsLastYear ? schoolYearOf(seenOn) - 1 : (findSchoolYear(text) ?? schoolYear);
 }
 
 function isAllOneLink({ links, written }: Line): boolean {
@@ -74,7 +82,8 @@ function asHeading(facts: Fact[], rank: number): Fact[] {
   if (dates.length > 1 || (rank >= STYLED_RANK && headings.length === 0 && !namesSomething)) return keepTogether(facts);
 
   const isBareRound = rank >= STYLED_RANK && !name && details.round;
-  const heading: Fact = { kind: 'heading', rank: isBareRound ? ROUND_RANK : rank, name, footing: 'shown', details };
+  const footing = dates.length > 0 ? 'stated' : 'shown';
+  const heading: Fact = { kind: 'heading', rank: isBareRound ? ROUND_RANK : rank, name, footing, details };
   const ofDate: Details = slots ? { slots } : {};
   if (seats) (dates.length > 0 ? ofDate : heading.details).seats = seats;
   return [heading, ...dates, ...factsOf(ofDate)];

@@ -1,4 +1,4 @@
-import { asAudience, publicOf } from '../wording/audience';
+import { asAudience, isTheme, publicOf } from '../wording/audience';
 import { BOOKING_WORD } from '../wording/labels';
 import { type Name, ROUND, namesEvent, readName } from '../wording/names';
 import { readSeats } from '../wording/seats';
@@ -24,7 +24,7 @@ export function readPhrase(phrase: string): { name: Name | undefined; details: D
   const seats = readSeats(phrase);
   const meantFor = publicOf(phrase);
   if (seats) details.seats = seats;
-  if (meantFor) details.meantFor = meantFor;
+  if (meantFor && !isTheme(phrase)) details.meantFor = meantFor;
 
   const rest = phrase
     .replace(WORD, (word) => (takeWord(word, details) ? '' : word))

@@ -1,6 +1,7 @@
+import type { Day } from '@kayoeru/contract/time';
 import { findAudience, publicOf } from '../wording/audience';
 import type { Clause } from '../wording/labels';
-import { ROUND, findNames } from '../wording/names';
+import { ROUND, findNames, namesEvent } from '../wording/names';
 import { readSeats } from '../wording/seats';
 import type { DateRun } from './date-runs';
 import { type Details, type Fact, NAME_RANK, ROUND_RANK, factsOf } from './facts';
@@ -16,6 +17,8 @@ const SENTENCE =
 const REPORT =
   /(?:開催|実施|開か|行)(?:いた|致|され|われ|れ)?[しい]?ました|ありがとうございました|の様子|(?:開催|実施|ご|の)報告(?!会)|レポート/;
 const ABOUT_HOLDING = /開催|実施|行(?:い|われ|う)|開き|日[時程]|次回|第\d+回|中止|延期|変更|追加|満席|定員/;
+const FIXING_A_DAY = /^に[はも]?(?:予定|決|なり|あり|ござい|順延|振|繰|迫|控え)|お越し|お待ち|ご参加/;
+const DENIAL = /(?:でき|出来|おり|承れ)ません|かねます|お休み/;
 const VENUE_IN_PROSE =
   /(?:会場|場所)は、?(?:いずれも|すべて|全て)?([^、。]{2,30}?)(?:です|で[、す]|とな|にな)|(?<=^|[、 をはにりら)])((?:本校|オンライン)[\p{Script=Han}ァ-ヶー\d]{0,12}|[\p{Script=Han}ァ-ヶー]{0,16}(?:ホール|講堂|体育館|会館|フォーラム|センター))(?:にて|において|で(?![はすの]))/u;
 
@@ -29,15 +32,16 @@ export function isProse({ text, field }: Clause): boolean {
 }
 
 /** The names and details in a sentence. Dates that it gives for anything but an event are marked as unrelated. */
-export function readProse({ text, field }: Clause, runs: DateRun[]): Placed[] {
+export function readProse({ text, field }: Clause, runs: DateRun[], seenOn: Day): Placed[] {
   const held = runs.filter(({ meaning }) => meaning === 'held');
   const names = field === 'content' ? [] : subjectsOf(text, held.length);
-  const isReport = REPORT.test(text);
-  if (isReport || (field !== 'when' && names.length === 0 && !ABOUT_HOLDING.test(text))) {
-    for (const run of held) run.meaning = 'unrelated';
-  }
-
   const details = readDetails(text, names.length > 0 || held.length > 0);
+  const isPast = held.length > 0 && held.every(({ dates }) => dates.every(({ day }) => day !== null && day <= seenOn));
+  const isReport = REPORT.test(text) || (isPast && !details.seats && /[まで]した.?$/.test(text));
+  const announcesNothing = field !== 'when' && (names.length === 0 || DENIAL.test(text)) && !ABOUT_HOLDING.test(text);
+  for (const run of held)
+    if (isReport || announcesNothing || isOfOtherDeed(text.slice(run.end))) run.meaning = 'unrelated';
+
   if (isReport) details.isReport = true;
   // An event that is put off to a new day is not called off.
   if (details.seats === 'cancelled_event' && /[にへ]と?(?:延期|順延)|(?:とおり|通り).*延期/.test(text))
@@ -58,6 +62,12 @@ export function readProse({ text, field }: Clause, runs: DateRun[]): Placed[] {
     start: names.length === 1 ? -1 : start,
     fact: { kind: 'heading', rank: NAME_RANK, name, footing, details },
   }));
+}
+
+/** Whether what is done on a date is something else than holding an event, as in 6月1日に詳細を公開します. */
+function isOfOtherDeed(afterDate: string): boolean {
+  const deed = /^に[^、。]{3,}/.exec(afterDate)?.[0];
+  return deed !== undefined && !namesEvent(deed) && !ABOUT_HOLDING.test(deed) && !FIXING_A_DAY.test(deed);
 }
 
 /** The names that a sentence is about: one for each of its dates, or else the likeliest. */

@@ -8,6 +8,7 @@ import type { Block } from '../outline';
 import { type EventReading, type FoundEvent, type PageSetting, UnreadablePage, resolveLink } from '../reading';
 import { titleKey } from '../same-event';
 import { isForOthers } from '../wording/audience';
+import { withoutAsides } from './asides';
 import { readBlocks } from './fact-tree';
 import type { DaysFact, Details, Slot } from './facts';
 import { type Gathered, gather } from './gather';
@@ -26,16 +27,18 @@ export function readEvents(outline: Block[], setting: PageSetting): EventReading
     { details: {}, listsEvents: false },
     found,
   );
+  found.entries = withoutAsides(found.entries, setting.seenOn, doubts);
   applyRemarks(found, doubts);
 
   const events: FoundEvent[] = [];
   for (const { date, scope } of found.entries) {
     const { details } = scope;
     const title = titleIn(scope);
+    const times = details.slots ? separateSlots(details.slots) : [undefined];
+    const slots = times.filter((slot) => !isForOthers(slot?.details.meantFor));
     if (isForOthers(details.meantFor)) continue;
     if (!title && date.isLabelled && scope.listsEvents) doubts.add(`No event is named for "${date.text}".`);
     if (!title) continue;
-    const slots = details.slots ? separateSlots(details.slots) : [undefined];
     for (const day of date.days.filter((each) => !details.isReport || each > setting.seenOn)) {
       for (const slot of slots) events.push(toEvent({ title, day, date, slot }, details, setting));
     }

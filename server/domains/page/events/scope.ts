@@ -1,4 +1,4 @@
-import { ROUND, isBroadName, namesEvent } from '../wording/names';
+import { ROUND, isBroadName, isEventDespite, namesEvent } from '../wording/names';
 import type { Details, HeadingFact } from './facts';
 
 /** What holds for every date in one part of a page. */
@@ -9,8 +9,8 @@ export interface Scope {
   caption?: string;
   /** This part of the page lists events, so a name need not say that it is one. */
   listsEvents: boolean;
-  /** This part is about something else, such as the school's own calendar, so a name must say it. */
-  isUnrelated?: boolean;
+  /** The heading of a part about something else, such as the school's own calendar. */
+  otherSubject?: string;
   /** The name for an entry that has none, under a heading such as 説明会・イベント. */
   lastResort?: string;
 }
@@ -35,7 +35,7 @@ export function shared(scope: Scope): Scope {
 }
 
 /** The scope under a heading. */
-export function enter(outer: Scope, { name, rank, details }: HeadingFact): Scope {
+export function enter(outer: Scope, { name, rank, footing, details }: HeadingFact): Scope {
   const scope = withDetails(outer, details);
 
   switch (name?.kind) {
@@ -46,13 +46,13 @@ export function enter(outer: Scope, { name, rank, details }: HeadingFact): Scope
     case 'listing':
       return { details: scope.details, listsEvents: true, lastResort: namesEvent(name.text) ? name.text : undefined };
     case 'unrelated':
-      return { details: scope.details, listsEvents: false, isUnrelated: true };
+      return { details: scope.details, listsEvents: false, otherSubject: name.text };
     case 'event':
     case 'activity': {
-      if (outer.isUnrelated && !namesEvent(name.text)) return scope;
+      if (outer.otherSubject && !isEventDespite(outer.otherSubject, name.text)) return scope;
       // A report may go on to announce the next round.
       const text = details.isReport ? name.text.replace(ROUND, '').trim() : name.text;
-      const isBroad = isBroadName(text) || (rank <= 1 && !ROUND.test(text));
+      const isBroad = isBroadName(text) || (rank <= 1 && footing !== 'stated' && !ROUND.test(text));
       const repeatsTitle = outer.title && !isBroadName(outer.title.text) && outer.title.text.includes(text);
       if (repeatsTitle) return scope;
       if (isBroadName(text) && rank <= 2) delete scope.details.seats;
@@ -74,13 +74,17 @@ function nameUnder(title: Title, { caption, details: { topic, round } }: Scope):
   if (title.isBroad && caption) return caption;
   const isList = topic && (isBroadName(title.text) ? /[、,]|あり|など/ : /[、・/,]|あり|など/).test(topic.text);
   if (!topic || isList || round) return title.text;
+  // Each club is booked apart.
+  if (topic.kind === 'unknown' && /[^の\d]部$|(?:班|クラブ|同好会)$/.test(topic.text) && /部活|クラブ/.test(title.text))
+    return `${title.text} ${topic.text}`;
   if (title.isBroad && topic.kind === 'unrelated') return undefined;
   return topic.kind === 'event' || (title.isBroad && topic.kind === 'activity') ? topic.text : title.text;
 }
 
-function nameWithoutTitle({ caption, listsEvents, lastResort, details }: Scope): string | undefined {
+function nameWithoutTitle({ caption, listsEvents, lastResort, otherSubject = '', details }: Scope): string | undefined {
   const { topic, round } = details;
-  const namedTopic = topic?.kind === 'event' || topic?.kind === 'activity' ? topic.text : undefined;
+  const isEvent = topic?.kind === 'event' || topic?.kind === 'activity';
+  const namedTopic = isEvent && isEventDespite(otherSubject, topic.text) ? topic.text : undefined;
   const invitesApplicants = details.audience !== undefined && details.meantFor === 'applicants';
   if (!listsEvents && !invitesApplicants) return namedTopic;
   if (caption ?? (round && lastResort)) return caption ?? lastResort;

@@ -5,7 +5,7 @@ import { type DateSetting, daysBetween, schoolYearOf } from '../../../core/japan
 import { onDate, readBookingWords } from '../wording/booking';
 import { BOOKING_WORD, type Clause, type Field } from '../wording/labels';
 import { type DateRun, findDateRuns } from './date-runs';
-import { type Details, type Fact, factsOf } from './facts';
+import { type Details, type Fact, type Looseness, factsOf } from './facts';
 import { type Placed, isProse, readProse } from './prose';
 import { startingTimes } from './starting-times';
 import { readValue } from './value';
@@ -19,6 +19,8 @@ export interface SentenceSetting extends DateSetting {
 
 const MENTIONS_BOOKING = new RegExp(`${BOOKING_WORD}|(?:開催|実施)日?の?.{1,6}前.{0,16}(?:から|より)`);
 const FOR_ALL = /各[回日]|いずれも|両日|全日程/;
+const SOME_DAYS_ONLY = /除[くきい]|以外|平日|のうち/;
+const ONLY_STAMPS = /^(?:20\d\d[./-]\d\d?[./-]\d\d? ?){2}$/;
 const TIMED_FIELDS = new Set<Field | undefined>([undefined, 'when', 'title', 'round']);
 
 /** The facts of one sentence or labelled value, in the order in which it gives them. */
@@ -32,7 +34,7 @@ export function readSentence(clause: Clause, setting: SentenceSetting): Fact[] {
 
   const lastHeld = runs.findLast(({ meaning }) => meaning === 'held');
   const placed = isProse(clause)
-    ? readProse(clause, runs)
+    ? readProse(clause, runs, setting.seenOn)
     : readBetween(clause, [...runs, ...times], lastHeld !== undefined);
   const isDescribed =
     !lastHeld && placed.some(({ fact }) => fact.kind === 'heading' || (fact.kind === 'details' && fact.details.topic));
@@ -51,14 +53,14 @@ export function readSentence(clause: Clause, setting: SentenceSetting): Fact[] {
 
 /** Details from `forAll` on hold for every date, so they go before them all. */
 function inOrder(placed: Placed[], forAll: number): Fact[] {
-  const placeOf = ({ start, fact }: Placed): number =>
-    forAll > 0 && start >= forAll && fact.kind === 'details' ? -2 : start;
-  if (placed.length > 1) placed.sort((a, b) => placeOf(a) - placeOf(b));
+  for (const each of placed) if (forAll > 0 && each.start >= forAll && each.fact.kind === 'details') each.start = -2;
+  if (placed.length > 1) placed.sort((a, b) => a.start - b.start);
   return placed.map(({ fact }) => fact);
 }
 
 /** Reads the words that stand between a text's dates and times. */
 function readBetween({ text, field }: Clause, spans: Span[], isDated: boolean): Placed[] {
+  if (spans.length === 0) return readValue({ text, field }, false).map((fact) => ({ start: 0, fact }));
   const placed: Placed[] = [];
   let start = 0;
   for (const span of [...spans.sort((a, b) => a.start - b.start), { start: text.length, end: text.length }]) {
@@ -69,7 +71,17 @@ function readBetween({ text, field }: Clause, spans: Span[], isDated: boolean): 
   return placed;
 }
 
-function readRun({ dates, meaning }: DateRun, { text, field }: Clause, setting: SentenceSetting): Fact[] {
+function loosenessOf({ dates, start }: DateRun, clause: Clause): Looseness[] {
+  const ways: Looseness[] = [];
+  if (dates[0]?.written.weekday === undefined) ways.push('no-weekday');
+  if (dates.at(-1)?.endsRange) ways.push('range');
+  if (start > 2) ways.push('after-words');
+  if (isProse(clause)) ways.push('in-prose');
+  return ways;
+}
+
+function readRun(run: DateRun, clause: Clause, setting: SentenceSetting): Fact[] {
+  const [{ dates, meaning }, { text, field }] = [run, clause];
   const [first] = dates;
   const last = dates.at(-1);
   if (meaning === 'unrelated' || !first || !last) return [];
@@ -84,14 +96,18 @@ function readRun({ dates, meaning }: DateRun, { text, field }: Clause, setting: 
     return factsOf(details);
   }
 
+  if (ONLY_STAMPS.test(text) && (last.day ?? '') <= setting.seenOn) return [];
+
   // Later dates with no weekday belong to the same schedule. One in February or March may open the next.
   const isSure = first.written.weekday !== undefined && first.written.month > 3;
   if (first.day && isSure) setting.schoolYear = schoolYearOf(first.day);
 
   const days = listDays(dates);
   const isYearAssumed = (first.written.year ?? first.written.weekday ?? setting.schoolYear) === undefined;
-  const fact = { kind: 'days', days, isLabelled: field === 'when', isYearAssumed, text } as const;
-  const isLongPeriod = last.endsRange && days.length === 2 && daysBetween(days[0] ?? '', days[1] ?? '') > 1;
+  const looseness = loosenessOf(run, clause);
+  const fact = { kind: 'days', days, isLabelled: field === 'when', looseness, isYearAssumed, text } as const;
+  const isLong = days.length === 2 && daysBetween(days[0] ?? '', days[1] ?? '') > 1;
+  const isPeriod = last.endsRange && (isLong || (days.length > 2 && SOME_DAYS_ONLY.test(text)));
   // A date that cannot be read still takes its place, so that its details go to no other event.
-  return [isLongPeriod ? { ...fact, days: days.slice(0, 1), lastDay: days[1] } : fact];
+  return [isPeriod ? { ...fact, days: days.slice(0, 1), lastDay: days.at(-1) } : fact];
 }

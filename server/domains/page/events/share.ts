@@ -15,28 +15,34 @@ export function withoutLocal(details: Details): Details {
  * said only once, before or after all the dates, holds for all.
  */
 export function shareOut(facts: readonly Fact[]): { fact: DaysFact | GroupFact; details: Details }[] {
-  const entries = facts.filter(isDated).map((fact) => ({ fact, details: {} as Details }));
-  const [only] = entries;
-  if (only && entries.length === 1) only.details = detailsOf(facts);
-  else if (only)
-    shareAmong(
-      entries.map(({ details }) => details),
-      gapsOf(facts),
-    );
-  for (const entry of entries) if (dateCountOf(entry.fact) > 1) entry.details = withoutLocal(entry.details);
-  return entries;
+  const dated = facts.filter(isDated);
+  if (dated.length === 0) return [];
+  const gaps = gapsOf(facts);
+  const shares = dated.length === 1 ? [detailsOf(facts)] : shareAmong(gaps.map(detailsOf));
+  return dated.map((fact, index) => {
+    const details = shares[index] ?? {};
+    return { fact, details: dateCountOf(fact) > 1 ? { ...withoutLocal(details), ...captionOf(gaps[index]) } : details };
+  });
 }
 
-function gapsOf(facts: readonly Fact[]): Details[] {
+/** A lone 高等学校 right before a list says whom all of it is for. */
+function captionOf(gap: Fact[] = []): Details {
+  const first = gap.find((fact) => fact.kind === 'details' && fact.details.meantFor);
+  const isCaption = first?.kind === 'details' && first === gap.at(-1) && !first.details.audience;
+  return isCaption ? { meantFor: first.details.meantFor } : {};
+}
+
+function gapsOf(facts: readonly Fact[]): Fact[][] {
   const gaps: Fact[][] = [[]];
   for (const fact of facts) {
     if (isDated(fact)) gaps.push([]);
     else gaps.at(-1)?.push(fact);
   }
-  return gaps.map(detailsOf);
+  return gaps;
 }
 
-function shareAmong(entries: Details[], gaps: Details[]): void {
+function shareAmong(gaps: Details[]): Details[] {
+  const entries = gaps.slice(1).map((): Details => ({}));
   const [first = {}, last = {}] = [gaps[0], gaps.at(-1)];
   for (const key of new Set(gaps.flatMap((gap) => Object.keys(gap) as Key[]))) {
     const isBetween = gaps.slice(1, -1).some((gap) => key in gap);
@@ -49,4 +55,5 @@ function shareAmong(entries: Details[], gaps: Details[]): void {
       if (value !== undefined) Object.assign(entry, { [key]: value });
     }
   }
+  return entries;
 }

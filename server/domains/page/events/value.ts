@@ -6,6 +6,7 @@ import { type Details, type Fact, NAME_RANK, ROUND_RANK, factsOf } from './facts
 import { readPhrase } from './phrase';
 
 const NUMBERED = /^(?:\d\d?[. ]|[●○])/;
+const SPREAD_OUT = /^(?:\p{L} )+\p{L}$/u;
 const LONGEST_VALUE = 80;
 
 /** The facts of words that are no sentence and hold no date or time. */
@@ -15,7 +16,9 @@ export function readValue({ text, field }: Clause, isBesideDate: boolean): Fact[
   const mark = field === 'seats' ? readSeatMark(text) : undefined;
   if (mark) return factsOf({ seats: mark });
 
-  const { name, details } = readPhrase(field === 'round' && /^\d\d?$/.test(text) ? `第${text}回` : text);
+  const phrase = SPREAD_OUT.test(text) ? text.replaceAll(' ', '') : text;
+  const { name, details } = readPhrase(field === 'round' && /^\d\d?$/.test(text) ? `第${text}回` : phrase);
+  if (field === 'content' && text.includes('、')) delete details.meantFor;
   const footing = isBesideDate || field === 'title' ? 'stated' : 'shown';
   if (details.round) return [{ kind: 'heading', rank: ROUND_RANK, name: undefined, footing, details }];
   if (!name || field === 'note' || field === 'seats' || field === 'openness') return factsOf(details);
@@ -33,7 +36,7 @@ function isTitle({ kind, text }: Name, isStated: boolean): boolean {
 }
 
 function readVerbatim(field: 'venue' | 'audience', text: string): Details {
-  const value = text.replace(/ ?※.*| ?\([^)]*(?:ください|ます|です|持参).*|[ /、。(|]+$|(?<!\(.*)\)$/g, '');
+  const value = text.replace(/ ?※.*| ?\([^)]*(?:ください|ます|です|持参).*|[ /、。(|]+$|\)$(?<!\(.*)/g, '');
   if (value.length > LONGEST_VALUE || !/[\p{L}\d]/u.test(value) || /^(?:未定|ー|調整中)$/.test(value)) return {};
   const meantFor = field === 'audience' ? publicOf(value) : undefined;
   return meantFor === undefined ? { [field]: value } : { [field]: value, meantFor };

@@ -1,5 +1,6 @@
 import { type Moment, dayOf, hasTime, timeOf } from '@kayoeru/contract/time';
 import { pickBy } from 'es-toolkit';
+import { toPlainText } from '../../../core/japanese-date/plain-text';
 import { readEvents } from '../events/read-events';
 import { type Block, lineOf } from '../outline';
 import type { EventReading, EventValues, PageSetting } from '../reading';
@@ -15,7 +16,8 @@ export interface Entry extends Partial<Omit<EventValues, 'title' | 'startsAt'>> 
 
 /** Reads an entry as a page would be read, so that the same rules say whom it is for. Its own fields then win. */
 export function readEntry({ title, description, listName, ...fields }: Entry, setting: PageSetting): EventReading {
-  const { startsAt } = fields;
+  const { startsAt, venue, audience } = fields;
+  const own = { ...fields, venue: toPlainText(venue ?? ''), audience: toPlainText(audience ?? '') };
   const outline: Block[] = [
     lineOf(listName, { rank: 1 }),
     lineOf(title, { rank: 3 }),
@@ -23,5 +25,5 @@ export function readEntry({ title, description, listName, ...fields }: Entry, se
     ...description.split('\n').map((line) => lineOf(line)),
   ];
   const event = readEvents(outline, setting).events.find((each) => dayOf(each.startsAt) === dayOf(startsAt));
-  return { events: event ? [{ ...event, ...pickBy(fields, Boolean) }] : [], doubts: [] };
+  return { events: event ? [{ ...event, ...pickBy(own, Boolean) }] : [], doubts: [] };
 }

@@ -60,5 +60,6 @@ function momentOf(date: string, { seenOn }: PageSetting): Moment | null {
       ? readPeriod(date, seenOn).start
       : toTimestamp(new Date(hasZone ? date : `${date.replace(/ JST$/, '')} +0900`)),
   );
-  return moment;
+  // Blog software gives a post with no date the year 0 or 1970.
+  return moment && /^20\d\d-/.test(moment) ? moment : null;
 }

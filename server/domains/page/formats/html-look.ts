@@ -3,6 +3,7 @@ import { textContent } from 'domutils';
 import { LRUCache } from 'lru-cache';
 import { toPlainText } from '../../../core/japanese-date/plain-text';
 import { readSeats } from '../wording/seats';
+import { isPanelForOthers } from './html-tabs';
 
 /** How an element appears to a visitor, as far as its name and classes tell. A number is a heading's rank. */
 export type Look =
@@ -34,19 +35,20 @@ const NAMES: [Look, string][] = [
 ];
 const LOOK_BY_NAME = new Map(NAMES.flatMap(([look, names]) => names.split(' ').map((name) => [name, look] as const)));
 
-const CLASSES: [Look, RegExp][] = [
+const CLASSES: [Look | 'panel', RegExp][] = [
   [
     'hidden',
     /bread_?-?crumb|pankuzu|topic_?-?path|(?:^| )(?:g|global[_-]?)navi?(?: |$)|(?:^| )(?:l-|site-)?footer(?: |$)/i,
   ],
   ['title', /(?:title|ttl|tit|heading|headline|midashi|event[_-]*name)\d*(?: |$)/i],
-  ['tag', /(?:^|[ _-])(?:cat|cate|category|tag|label|badge|icon?|new|status)\d*(?: |$)/i],
+  ['tag', /(?:^|[ _-])(?:cat|cate|category|term|tag|label|badge|icon?|new|status)(?:[_-]?\d+)?(?: |$)/i],
   ['news', /(?:^|[ _-])(?:news|topics|whatsnew)(?:[_-]*(?:list|area|box|wrap|section))?(?: |$)/i],
   ['high-school', /(?<!junior|jr)(?:^|[ _-])(?:senior|high(?:[_-]?school)?|koukou)(?: |$)/i],
+  ['panel', /tab(?!le)|pane|switch/i],
 ];
 
 // A site uses the same few classes over and over.
-const looksOfClasses = new LRUCache<string, Look | 'plain'>({
+const looksOfClasses = new LRUCache<string, Look | 'panel' | 'plain'>({
   max: 2000,
   memoMethod: (classes) => CLASSES.find(([, pattern]) => pattern.test(classes))?.[0] ?? 'plain',
 });
@@ -57,9 +59,10 @@ export function lookOf(element: Element): Look {
   if (isOutOfSight(element)) return 'hidden';
   if (look === 'inline' && attribs.style?.includes('line-through')) return 'struck';
 
-  const classes = attribs.id ? `${attribs.class ?? ''} ${attribs.id}` : attribs.class;
+  const classes = (attribs.id ?? attribs.role) ? [attribs.class, attribs.id, attribs.role].join(' ') : attribs.class;
   if (!classes || (look !== 'block' && look !== 'inline') || name === 'body' || name === 'html') return look;
   const styled = looksOfClasses.memo(classes);
+  if (styled === 'panel') return look === 'block' && isPanelForOthers(element) ? 'high-school' : look;
   const needsBlock = styled === 'news' || styled === 'high-school';
   return styled === 'plain' || (needsBlock && look === 'inline') ? look : styled;
 }

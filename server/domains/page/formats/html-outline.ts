@@ -22,6 +22,7 @@ interface Within {
 }
 
 const MID_SENTENCE = /[、をにはがの]/;
+const END_OF_NAME = /^\s*(?:説明|体験|見学|相談|解説)会\s*$/;
 const DEEPEST = 400;
 const LONGEST_HEADING = 80;
 
@@ -53,7 +54,7 @@ function writeElement(element: Element, flow: Flow, within: Within): void {
   const look = lookOf(element);
   const { name, attribs } = element;
   if (look === 'hidden' || (look === 'struck' && isReplaced(element))) return;
-  if (name === 'br') return endsMidSentence(element.prev) ? undefined : endLine(flow);
+  if (name === 'br') return onlyWraps(element) ? undefined : endLine(flow);
   // A button that is only a picture still needs a line to carry its link.
   if (name === 'img') return addText(flow, ` ${attribs.alt || (within.link ? '・' : '')} `, within.link);
   if (name === 'a' && attribs.href) within.link = { href: attribs.href.trim(), text: '', kind: 'anchor' };
@@ -68,8 +69,12 @@ function writeElement(element: Element, flow: Flow, within: Within): void {
   else addBlock(flow, shape(outlineOf(element.children, within), look));
 }
 
-function endsMidSentence(node: AnyNode | null): boolean {
-  return node !== null && isText(node) && MID_SENTENCE.test(node.data.trimEnd().slice(-1));
+/** Whether a line break falls within a sentence or a name. */
+function onlyWraps({ prev, next }: Element): boolean {
+  if (!prev || !isText(prev)) return false;
+  const before = prev.data.trim();
+  const isInName = next !== null && isText(next) && END_OF_NAME.test(next.data) && !/[\d０-９会祭。)）]/.test(before);
+  return isInName || MID_SENTENCE.test(before.slice(-1));
 }
 
 /** Styles set neighbours apart on screen, though nothing parts them in the source. */
@@ -102,10 +107,11 @@ function shape(blocks: Block[], look: Look): Block {
 
 function endLine(flow: Flow): void {
   if (flow.text === '') return;
-  const length = flow.text.trim().length;
+  const written = flow.text.trim();
+  const { length } = written;
   const rank =
     flow.boldLength >= length && length <= LONGEST_HEADING && !flow.text.includes('。') ? STYLED_RANK : undefined;
-  addBlock(flow, lineOf(flow.text, { links: flow.links, rank }));
+  addBlock(flow, lineOf(written, { links: flow.links, rank }));
   flow.text = '';
   flow.boldLength = 0;
   flow.links = [];
@@ -120,13 +126,15 @@ function addBlock({ blocks }: Flow, added: Block): void {
   else if (block) blocks.push(block);
 }
 
-const DATE_BEGUN = /^(?:20\d\d[年.]?|(?:20\d\d[年. ]+)?\d\d? ?[月/.])$/;
+const DATE_BEGUN =
+  /^(?:20\d\d[年.]?|(?:20\d\d[年. ]+)?\d\d? ?[月/.]|(?:jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)[a-z]{0,6}\.?)$/i;
 const WEEKDAY_OR_TILDE =
   /^(?:\([日月火水木金土][^)]{0,4}\)|(?:[日月火水木金土](?:曜日?)?|sun|mon|tue|wed|thu|fri|sat)\.?$|～ ?(?:\d|$))/i;
 
 function continuesDate(last: string, next: string): boolean {
   if (last.length > LONGEST_HEADING) return false;
   if (!/^\d/.test(next)) return WEEKDAY_OR_TILDE.test(next) && /[\d日)時分]$/.test(last);
+  if (/^\d\d?:\d\d$/.test(next)) return /:\d\d ?～$/.test(last);
   return DATE_BEGUN.test(last) || (/[日)] ?～$|\d ～$/.test(last) && /^[\d年]+[月/]/.test(next));
 }
 

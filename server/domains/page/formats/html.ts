@@ -10,7 +10,6 @@ import { combineReadings } from '../same-event';
 import { outlineOf } from './html-outline';
 import { readJsonLd } from './json-ld';
 
-const NOTABLE = new Set(['a', 'area', 'base', 'frame', 'iframe', 'embed', 'img', 'link', 'meta', 'script', 'title']);
 const PICTURED_SCHEDULE = /日程|予定表|スケジュール|説明会|schedule|nittei|setsumeikai/i;
 
 export function readHtml(html: string, page: PageSetting, selector?: string): Reading {
@@ -19,7 +18,9 @@ export function readHtml(html: string, page: PageSetting, selector?: string): Re
   const chosen = selector ? $(selector).toArray() : everything;
   if (chosen.length === 0) throw new UnreadablePage(`Nothing on the page matches "${selector}".`);
 
-  const elements = notableIn(everything);
+  const links: Link[] = [];
+  const elements: Element[] = [];
+  collect(everything, links, elements);
   const named = (wanted: string): Element[] => elements.filter(({ name }) => name === wanted);
   const base = named('base')[0]?.attribs.href;
   const setting = { ...page, url: (base && page.url && resolveLink(base, page.url)) || page.url };
@@ -29,7 +30,6 @@ export function readHtml(html: string, page: PageSetting, selector?: string): Re
   const [title = ''] = fullTitle.split(/[|｜]| [-–—:] /);
   const body = outlineOf(chosen);
   const { posts, rest } = splitOffPosts([lineOf(title, { rank: 0 }), ...body], setting);
-  const links = elements.map(linkOf).filter((link) => link !== null);
   const scripts = named('script').filter(({ attribs }) => attribs.type === 'application/ld+json');
   return {
     ...combineReadings([
@@ -69,16 +69,22 @@ function parseHtml(html: string): ReturnType<typeof load> {
       depth--;
     },
   };
-  return load(html, { treeAdapter });
+  // Indentation is a good part of a page, and the parser takes it a character at a time.
+  return load(html.replace(/\n[\t\n\r ]+/g, '\n'), { treeAdapter });
 }
 
-function notableIn(nodes: AnyNode[], found: Element[] = []): Element[] {
+const ABOUT_THE_PAGE = new Set(['base', 'img', 'script', 'title']);
+const LINKING = new Set(['a', 'area', 'link', 'frame', 'iframe', 'embed', 'meta']);
+
+/** One walk for all that is wanted beside the text, in place of a selector for each. */
+function collect(nodes: AnyNode[], links: Link[], others: Element[]): void {
   for (const node of nodes) {
     if (!isTag(node)) continue;
-    if (NOTABLE.has(node.name)) found.push(node);
-    notableIn(node.children, found);
+    const link = LINKING.has(node.name) ? linkOf(node) : null;
+    if (link) links.push(link);
+    else if (ABOUT_THE_PAGE.has(node.name)) others.push(node);
+    collect(node.children, links, others);
   }
-  return found;
 }
 
 function linkOf({ name, attribs, children }: Element): Link | null {

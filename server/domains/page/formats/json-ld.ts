@@ -54,14 +54,17 @@ export function readJsonLd(json: string, setting: PageSetting): EventReading[] {
     text ? attempt(() => readPeriod(text, setting.seenOn).start)[1] : null;
   return events.map((event) => {
     const { name, offers } = event;
-    const startsAt = momentOf(event.startDate);
+    // Calendars write a whole day as 00:00 to 23:59.
+    const isWholeDay = event.startDate.includes('T00:00') && event.endDate?.includes('T23:59');
+    const [start, end] = [event.startDate, event.endDate].map((date) => (isWholeDay ? date?.slice(0, 10) : date));
+    const startsAt = momentOf(start);
     if (!startsAt) return { events: [], doubts: [`"${event.startDate}", the date of "${name}", cannot be read.`] };
     const entry = {
       listName: 'イベント',
       title: name,
       description: event.description ?? '',
       startsAt,
-      endsAt: momentOf(event.endDate === event.startDate ? undefined : event.endDate),
+      endsAt: end === start ? null : momentOf(end),
       venue: event.location,
       audience: event.audience,
       bookingOpensAt: momentOf(offers?.validFrom ?? offers?.availabilityStarts),

@@ -1,11 +1,11 @@
 const OTHER_PEOPLE =
-  /塾(?:の?先生|関係|対象|向け|説明会|[・、等])|学習塾|^塾$|教育関係|非公開|公開(?:は|して|いたし)[^。]{0,8}(?:ません|ない)|公開なし|(?:関係者|校内|生徒)(?:のみ|限定)|(?:合格|入学|入学予定|手続き?)者|新入生|教[職]?員(?:採用|募集|対象|向け|志望)|採用|同窓|PTA|保護者会|[転編]入|進路|(?:旅行|林間学校|臨海学校|留学|選択)説明/;
+  /塾(?:の?先生|関係|対象|向け|説明会|[・、等])|学習塾|^塾$|教育関係|[小中]学校の?(?:先生|教員)|非公開|公開(?:は|して|いたし)[^。]{0,8}(?:ません|ない)|公開なし|(?:関係者|校内|生徒)(?:のみ|限定)|(?:合格|入学|入学予定|手続き?)者(?!選|募集|決定)|新入生|入学前|採寸|教[職]?員(?:採用|募集|対象|向け|志望)|採用|同窓|PTA|保護者会|[転編]入|進路|出場|受賞|(?:旅行|林間学校|臨海学校|留学|研修|選択)説明|(?:大学|工場|企業|職[場業]|社会科?|[農林漁]業)(?:見学|体験)/;
 const INSIDERS =
   /(?:在校生|在学生|本校生徒?|卒業生)(?:[・のと]|および|及び)?(?:その)?(?:保護者|ご?家族)?(?:の?みの?|限定|対象|向け|専用|の(?:方|皆|みな)|\)?$)/;
 const OTHER_SCHOOLS =
-  /高校(?![生0-9])|高等部|高入|(?:^|[ (【])高等学校|高等学校 ?(?:入試|受験|説明会|学校説明会|の部|オープン|見学)|中学?[1-3][・,、～1-3]*年|[中高][1-3](?!\d)|中学生(?!活|によ|と|が)|小学校(?:入試|受験|説明会)|幼稚園|年長|未就学/;
+  /^(?:高|小学校)$|[(【[]高[)】\]]|高校(?![生0-9])|高等部|高入|(?:^|[ (【])高等学校|高等学校 ?(?:入試|受験|説明会|学校説明会|の部|オープン|見学)|中学?[1-3][・,、～1-3]*年|[中高][1-3](?!\d)|中学生(?!活|によ|と|が)|小学校(?:入試|受験|説明会)|幼稚園|年長|未就学/;
 const APPLICANTS = /小学?[1-6]|小学生|小学校[1-6]|[4-6]年生|中学(?:入試|受験)/;
-const JUNIOR_HIGH = /中学(?![生1-3])|中等|中高|中・高/;
+const JUNIOR_HIGH = /中学(?![生1-3])|中等|中[・/ ]?高|^中$|[(【[]中[)】\]]/;
 
 /** Where two are said of one event, the earlier holds: tags for both 中学 and 高校 include applicants. */
 export const PUBLICS = ['other-people', 'applicants', 'other-school'] as const;
@@ -18,6 +18,11 @@ export function publicOf(text: string): Public | undefined {
   if (INSIDERS.test(text) && !/受験|一般/.test(text)) return 'other-people';
   if (JUNIOR_HIGH.test(text)) return 'applicants';
   return OTHER_SCHOOLS.test(text) ? 'other-school' : undefined;
+}
+
+/** Words such as 高校2年生によるスピーチ tell what an event offers, and not who may come. */
+export function isTheme(text: string): boolean {
+  return /による|の(?:生活|声|話|一日|紹介|学び)|での|への進|指導/.test(text) && !/対象|向け|限定|非公開/.test(text);
 }
 
 export function isForOthers(meantFor: Public | undefined): boolean {

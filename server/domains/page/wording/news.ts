@@ -1,5 +1,5 @@
 export const NEWS_HEADING =
-  /^(?:.{0,8}(?:からの|への|向け)|最新の?|入試|中学校?の?)?(?:お知らせ|新着|ニュース|トピックス|更新(?:情報|履歴)|最新情報|ブログ|news|topics|what'?s new|information)/i;
+  /^(?:.{0,8}(?:からの|への|向け|に関する|関連の?)|最新の?|入試|中?学校の?|中学の?)?(?:お知らせ|最近の(?:投稿|記事)|新着|ニュース|トピックス|更新(?:情報|履歴)|最新情報|ブログ|news|topics|what'?s new|information)/i;
 
 /** What stands beside a headline and is no part of it. */
 export const CATEGORY =

@@ -26,7 +26,9 @@ const SEAT_WORDS: [Seats, RegExp][] = [
 const ANY_SEAT_WORD = new RegExp(SEAT_WORDS.map(([, words]) => words.source).join('|'), 'u');
 
 const CONDITION =
-  /次第|場合|[のた]際|とき|時点|可能性|ことが|ことも|ると|たら|れば|[荒雨悪]天(?!候?(?:の?ため|により|が予))|[席員止令]時|予想され(?:ます|る$)|やすい|かどうか|有無|判断は|(?:待ち|中止|延期)(?:の受付|等|など)?は.{0,10}ません|(?:待ち|中止)について$/;
+  /[毎例昨]年|[毎前]回|早期に|次第|場合|[のた]際|とき|時点|可能性|ことが|ことも|ると|たら|れば|[荒雨悪]天(?!候?(?:の?ため|により|が予))|[席員止令]時|予想され(?:ます|る$)|やすい|かどうか|有無|判断は|(?:待ち|中止|延期)(?:の受付|等|など)?は.{0,10}ません|(?:待ち|中止)について$/;
+
+const ONLY_SPOKEN_OF = /(?:中止|延期|満[席員])(?:の(?!お知らせ|ご案内|ため|為)|[等や]|など|また|でも|[とに]なる)|表示/;
 
 /** What a sentence says about seats. A condition, or a legend of several states, says nothing. */
 export function readSeats(sentence: string): Seats | undefined {
@@ -34,7 +36,7 @@ export function readSeats(sentence: string): Seats | undefined {
   const stated = sentence
     .replace(/([は、]) | (?=[のにと])/g, '$1')
     .split(/[()※【】 ](?!\d)/)
-    .filter((phrase) => !CONDITION.test(phrase))
+    .filter((phrase) => !CONDITION.test(phrase) && !ONLY_SPOKEN_OF.test(phrase))
     .join(' ');
   if (/[○◯△].*[×✕]|[×✕].*[○◯△]/.test(stated)) return undefined;
   return SEAT_WORDS.find(([, words]) => words.test(stated))?.[0];
@@ -42,6 +44,6 @@ export function readSeats(sentence: string): Seats | undefined {
 
 /** A value under a label such as 残席, where a mark or a number is enough. */
 export function readSeatMark(value: string): Seats | undefined {
-  if (/^(?:[×✕✖☓xX満]|0[席名組]?|なし)$/.test(value)) return 'full';
-  return /^(?:[○◯〇◎△▲]|[1-9]\d*[席名組]?|あり)$/.test(value) ? 'available' : undefined;
+  if (/^(?:[×✕✖☓xX満]|0[席名組人]?|なし)$/.test(value)) return 'full';
+  return /^(?:[○◯〇◎△▲]|[1-9]\d*[席名組人]?|あり)$/.test(value) ? 'available' : undefined;
 }
