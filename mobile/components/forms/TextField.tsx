@@ -1,26 +1,12 @@
 import { type LengthLimit, countCharacters } from '@kayoeru/contract/input';
 import type { ReactNode } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
-import type { TextInputProps } from 'react-native';
-import { TextInput } from 'react-native-paper';
 import { useSpoken } from '@/core/spoken';
 import { useFormats } from '@/core/text/format';
-import { themedStyles, usePalette } from '@/core/theme/theme';
-import { corner, space, typeScale } from '@/tokens';
 import { Column, Row } from '../layout/Stack';
 import { Text } from '../text/Text';
-
-type Keyboard = Pick<
-  TextInputProps,
-  | 'placeholder'
-  | 'inputMode'
-  | 'autoComplete'
-  | 'autoCapitalize'
-  | 'autoCorrect'
-  | 'autoFocus'
-  | 'enterKeyHint'
-  | 'onSubmitEditing'
->;
+import { TextBox } from './TextBox';
+import type { Keyboard } from './text-box-props';
 
 interface Props<Values extends FieldValues, Output> extends Keyboard {
   control: Control<Values, unknown, Output>;
@@ -41,8 +27,6 @@ export function TextField<Values extends FieldValues, Output>({
   lines = 1,
   ...keyboard
 }: Props<Values, Output>): ReactNode {
-  const styles = useStyles();
-  const palette = usePalette();
   const formats = useFormats();
   const {
     field: { ref, value, onChange, onBlur },
@@ -56,21 +40,15 @@ export function TextField<Values extends FieldValues, Output>({
       <Text variant="small" bold>
         {label}
       </Text>
-      <TextInput
+      <TextBox
         {...keyboard}
         ref={ref}
-        mode="outlined"
-        aria-label={label}
+        label={label}
         value={value}
+        lines={lines}
+        isInvalid={error !== undefined}
         onChangeText={onChange}
         onBlur={onBlur}
-        error={error !== undefined}
-        multiline={lines > 1}
-        placeholderTextColor={palette.muted}
-        outlineColor={palette.hairline}
-        style={styles.field}
-        outlineStyle={styles.outline}
-        contentStyle={lines > 1 && [styles.paragraphs, { minHeight: lines * typeScale.heading.lineHeight }]}
       />
       {(error || limit) && (
         <Row align="flex-start">
@@ -87,9 +65,3 @@ export function TextField<Values extends FieldValues, Output>({
     </Column>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  field: { ...typeScale.field, backgroundColor: palette.surface },
-  outline: { borderRadius: corner.tile },
-  paragraphs: { paddingTop: space.md, paddingBottom: space.md, lineHeight: typeScale.heading.lineHeight },
-}));
