@@ -69,6 +69,17 @@ test('a link is used up only by a tap, and leads to the page that was wanted', a
   await expect(scanner.getByLabel('E-mail address')).toBeVisible();
 });
 
+test('a code leads to the page that was wanted', async ({ server, openApp }) => {
+  const parent = await server.signIn({ homeStationId: (await addStation(server.db)).id });
+  const page = await openApp(null, '/contact');
+  await page.getByLabel('E-mail address').fill(parent.email);
+  await button(page, 'Continue with e-mail').click();
+  await expect(page.getByText('Check your mail')).toBeVisible();
+  await page.getByLabel('Code').fill(readSignInMail(server.mailbox, parent.email).shortCode);
+  await button(page, 'Sign in').click();
+  await expect(page.getByLabel('Reply address')).toHaveValue(parent.email);
+});
+
 test("another account's link switches accounts, and leaves nothing of the first", async ({ server, openApp }) => {
   const first = await server.signIn({ homeStationId: (await addStation(server.db)).id });
   const page = await openApp(first, '/contact');
@@ -84,7 +95,7 @@ test("another account's link switches accounts, and leaves nothing of the first"
   await expect.poll(async () => (await first.get('/profile')).status).toBe(401);
 });
 
-test('an edit waits through an expired sign-in', async ({ server, openApp }) => {
+test('an edit, and the page that was wanted, wait through an expired sign-in', async ({ server, openApp }) => {
   const parent = await server.signIn({ homeStationId: (await addStation(server.db)).id });
   const page = await openApp(parent, '/settings');
   const digest = page.getByRole('switch', { name: /digest/i });
@@ -101,6 +112,7 @@ test('an edit waits through an expired sign-in', async ({ server, openApp }) => 
   await page.getByLabel('Code').fill(readSignInMail(server.mailbox, parent.email).shortCode);
   await button(page, 'Sign in').click();
   await expect.poll(async () => server.db.select().from(profiles)).toMatchObject([{ digestEnabled: false }]);
+  await expect(digest).not.toBeChecked();
 });
 
 const withGoogle = test.extend({

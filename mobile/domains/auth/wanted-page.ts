@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { useAppDispatch, useAppSelector, useAppStore } from '@/core/store/hooks';
 import { defineRemembered } from '@/core/store/remembered';
 import { selectIsRestored } from '@/core/store/runtime';
-import { selectToken } from '@/core/store/session';
+import { selectHasExpired, selectToken } from '@/core/store/session';
 
 const HOME = '/';
 
@@ -15,17 +15,21 @@ const wantedPage = defineRemembered('wantedPage', z.string(), HOME);
 export function useNoteWantedPage(): void {
   const store = useAppStore();
   const isRestored = useAppSelector(selectIsRestored);
+  const hasExpired = useAppSelector(selectHasExpired);
   const [firstPage] = useState(usePathname());
   const [needsSignIn] = useState(useSegments()[0] === '(main)');
   useEffect(() => {
-    if (isRestored && needsSignIn && !selectToken(store.getState())) store.dispatch(wantedPage.set(firstPage));
-  }, [store, isRestored, needsSignIn, firstPage]);
+    const isTurnedAway = hasExpired || (isRestored && !selectToken(store.getState()));
+    if (needsSignIn && isTurnedAway) store.dispatch(wantedPage.set(firstPage));
+  }, [store, isRestored, hasExpired, needsSignIn, firstPage]);
 }
 
 export function useLeaveForWantedPage(isDone: boolean): void {
   const dispatch = useAppDispatch();
-  // Signing in as someone new clears what is remembered, so it is read beforehand.
-  const [page] = useState(useAppSelector(wantedPage.select));
+  const noted = useAppSelector(wantedPage.select);
+  // Signing in as someone new clears what is remembered, so the last value before that is kept.
+  const [page, setPage] = useState(noted);
+  if (!isDone && page !== noted) setPage(noted);
   useEffect(() => {
     if (!isDone) return;
     dispatch(wantedPage.set(HOME));
