@@ -1,8 +1,9 @@
-import type { Language } from '@kayoeru/contract/language';
+import { LANGUAGES, type Language } from '@kayoeru/contract/language';
 import { type Page, chromium } from '@playwright/test';
+import { limitAsync } from 'es-toolkit/promise';
 import { SCREENS } from './screens/catalog';
 import { openStage } from './screens/stage';
-import { STATES, findBarriers, visit } from './screens/visit';
+import { STATES, type Showing, findBarriers, visit } from './screens/visit';
 import { BROWSER_LAUNCH } from './testing/browser';
 
 interface Look {
@@ -27,6 +28,7 @@ const LOOKS: Record<Language, Look[]> = {
   ],
 };
 const REFLOW_MS = 250;
+const DEVICES_AT_ONCE = 2;
 
 async function capture(page: Page, title: string, looks: Look[]): Promise<string[]> {
   const barriers: string[] = [];
@@ -34,29 +36,37 @@ async function capture(page: Page, title: string, looks: Look[]): Promise<string
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
     await page.waitForTimeout(REFLOW_MS);
-    await page.screenshot({ path: `screenshots/${title}.${colorScheme}.${viewport.width}.png` });
-    if (viewport.width === USUAL.width) barriers.push(...(await findBarriers(page)));
+    const isUsual = viewport.width === USUAL.width;
+    const path = `screenshots/${title}.${colorScheme}.${viewport.width}.png`;
+    await page.screenshot({ path, scale: isUsual ? 'device' : 'css' });
+    if (isUsual) barriers.push(...(await findBarriers(page)));
   }
   return barriers;
 }
 
-const wanted = new RegExp(process.argv[2] ?? '');
-const showings = Object.entries(SCREENS).flatMap(([name, screen]) =>
-  STATES.filter((state) => state === 'filled' || screen.isRemote).flatMap((state) =>
-    (['ja', 'en'] as const).map((language) => ({ title: `${name}.${state}.${language}`, screen, state, language })),
-  ),
-);
+async function show(name: string, showing: Showing): Promise<void> {
+  const title = `${name}.${showing.state}.${showing.language}`;
+  if (!wanted.test(title)) return;
+  const problems = await visit(browser, stage, showing, (page) => capture(page, title, LOOKS[showing.language])).catch(
+    (error: unknown) => [String(error)],
+  );
+  console.log([title, ...new Set(problems)].join('\n  ✗ '));
+  if (problems.length > 0) process.exitCode = 1;
+}
 
+const wanted = new RegExp(process.argv[2] ?? '');
 const stage = await openStage();
 const browser = await chromium.launch(BROWSER_LAUNCH);
-for (const showing of showings.filter(({ title }) => wanted.test(title))) {
-  const problems: string[] = [];
-  const complaints = await visit(browser, stage, showing, async (page) => {
-    problems.push(...(await capture(page, showing.title, LOOKS[showing.language])));
-  }).catch((error: unknown) => [String(error)]);
-  problems.push(...complaints);
-  console.log([showing.title, ...new Set(problems)].join('\n  ✗ '));
-  if (problems.length > 0) process.exitCode = 1;
+const showInTurn = limitAsync(show, DEVICES_AT_ONCE);
+// One language at a time, since notifications are worded in that of the user's latest device.
+for (const language of LANGUAGES) {
+  await Promise.all(
+    Object.entries(SCREENS).flatMap(([name, screen]) =>
+      STATES.filter((state) => state === 'filled' || screen.isRemote).map((state) =>
+        showInTurn(name, { screen, state, language }),
+      ),
+    ),
+  );
 }
 await browser.close();
 await stage.stop();

@@ -18,12 +18,12 @@ export interface Showing {
 const SCREEN_DATA = /\/api\/(?!profile)/;
 const QUIET_MS = 400;
 
-/** Shows a screen on a new device for as long as the work takes, and gives what the browser complained of. */
+/** Shows a screen on a new device for as long as the work takes, and gives its complaints and the browser's. */
 export async function visit(
   browser: Browser,
   stage: Stage,
   showing: Showing,
-  work: (page: Page) => Promise<void>,
+  work: (page: Page) => Promise<string[]>,
 ): Promise<string[]> {
   const { screen, state, language } = showing;
   const visitor = stage.visitors[screen.visitor ?? (state === 'empty' ? 'beginner' : 'family')];
@@ -31,6 +31,7 @@ export async function visit(
     ...PHONE,
     deviceScaleFactor: 2,
     locale: language,
+    permissions: state === 'empty' ? [] : ['notifications'],
     baseURL: stage.url,
     serviceWorkers: state === 'offline' ? 'allow' : 'block',
     storageState: visitor ? signedInStorage(stage.url, visitor) : undefined,
@@ -46,7 +47,7 @@ export async function visit(
       screen.path.replace(/:\w+/, (name) => stage.ids[name] ?? name),
       showing,
     );
-    await work(page);
+    complaints.push(...(await work(page)));
   } finally {
     await device.close();
   }
