@@ -175,9 +175,6 @@ output span {
 aside {
   position: sticky;
   top: 0;
-  display: grid;
-  justify-items: center;
-  gap: 8px;
   padding-top: 20px;
   @media (width < 1000px) {
     display: none;
@@ -186,7 +183,7 @@ aside {
 iframe {
   box-sizing: content-box;
   width: 390px;
-  height: min(844px, 100vh - 92px);
+  height: min(844px, 100vh - 56px);
   border: 8px solid light-dark(#111827, #3f3f46);
   border-radius: 36px;
   background: var(--page);
