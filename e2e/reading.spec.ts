@@ -99,4 +99,7 @@ test("favourites' published interviews can be read offline, as plain text", asyn
   await expect(page.getByRole('link')).toHaveText([/実験ばかりの6年間.*Class of 2024/]);
   await page.getByRole('link').click();
   await expect(page.getByRole('article')).toContainText('部活は？<i>化学部</i>でした。');
+
+  await restartOffline(page, '"endpointName":"interview"');
+  await expect(page.getByRole('heading', { name: '実験ばかりの6年間' })).toBeVisible();
 });

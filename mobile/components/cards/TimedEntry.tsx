@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { usePalette } from '@/core/theme/theme';
-import { type TintName, corner, size, space } from '@/tokens';
+import { View } from 'react-native';
+import { themedStyles } from '@/core/theme/theme';
+import { type TintName, size, space } from '@/tokens';
+import { Dot } from '../feedback/Dot';
 import { Column, Row } from '../layout/Stack';
 import { Text } from '../text/Text';
 
@@ -16,21 +17,30 @@ interface Props {
 
 /** One entry of a timeline: its time, a dot, and what happens then. */
 export function TimedEntry({ when, tint, hollow, children }: Props): ReactNode {
-  const { ink } = usePalette().tints[tint];
+  const styles = useStyles();
   return (
-    <Row align="flex-start">
-      <Row gap="xs" justify="space-between" style={styles.margin}>
-        <Text variant="small" bold>
-          {when}
-        </Text>
-        <View style={[styles.dot, { borderColor: ink }, !hollow && { backgroundColor: ink }]} />
-      </Row>
+    <Row align="stretch">
+      <View style={styles.margin}>
+        <Row gap="xs" justify="space-between">
+          <Text variant="small" bold>
+            {when}
+          </Text>
+          <Dot tint={tint} hollow={hollow} />
+        </Row>
+        <View style={styles.rail} />
+      </View>
       <Column grow>{children}</Column>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  margin: { minWidth: 58, paddingTop: space.lg },
-  dot: { width: size.dot, height: size.dot, borderWidth: 1.5, borderRadius: corner.pill },
-});
+const useStyles = themedStyles((palette) => ({
+  margin: { minWidth: 58, paddingTop: space.md + space.xxs },
+  rail: {
+    flexGrow: 1,
+    alignSelf: 'flex-end',
+    width: 1,
+    marginRight: (size.dot - 1) / 2,
+    backgroundColor: palette.hairline,
+  },
+}));

@@ -3,15 +3,15 @@ import { partition } from 'es-toolkit/array';
 import { type ReactNode, createContext, use } from 'react';
 import { Pressable, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
-import { Row, Text } from '@/components';
+import { Dot, Row, Text } from '@/components';
 import { useFormats } from '@/core/text/format';
-import { defineTexts } from '@/core/text/texts';
+import { defineTexts, useLanguage } from '@/core/text/texts';
 import { themedStyles } from '@/core/theme/theme';
 import { corner, size, space } from '@/tokens';
 import type { DayEntry } from '../event/entries';
 import { TYPE_TINTS } from '../event/vocabulary';
-import { Dot } from './Dot';
-import { holidayOn, toneOfDay } from './days';
+import { toneOfDay } from './days';
+import { holidayOn } from './holidays';
 
 export interface Grid {
   byDay: Partial<Record<Day, DayEntry[]>>;
@@ -29,6 +29,7 @@ export function DayCell({ date }: { date?: DateData }): ReactNode {
   const t = useText();
   const styles = useStyles();
   const formats = useFormats();
+  const language = useLanguage();
   const grid = use(GridContext);
   if (!grid || !date) return null;
 
@@ -41,7 +42,7 @@ export function DayCell({ date }: { date?: DateData }): ReactNode {
   const label = formats.facts(
     formats.day(day),
     isToday && t('today'),
-    holidayOn(day),
+    holidayOn(day)?.[language],
     held.length > 0 && t('held', { count: held.length }),
     bookings.length > 0 && t('bookings', { count: bookings.length }),
     isChosen && t('chosen'),
@@ -72,10 +73,8 @@ const useStyles = themedStyles((palette) => ({
     alignSelf: 'stretch',
     alignItems: 'center',
     gap: space.xxs,
-    paddingTop: space.xxs,
-    paddingBottom: space.xs,
-    borderTopWidth: 1,
-    borderColor: palette.hairline,
+    paddingBottom: space.sm,
+    borderRadius: corner.tile,
   },
   pressed: { backgroundColor: palette.pressed },
   disc: {

@@ -2,15 +2,16 @@ import type { Day } from '@kayoeru/contract/time';
 import type { ReactNode } from 'react';
 import { Badge, Row, Text } from '@/components';
 import { useFormats } from '@/core/text/format';
-import { defineTexts } from '@/core/text/texts';
+import { defineTexts, useLanguage } from '@/core/text/texts';
 import { themedStyles } from '@/core/theme/theme';
 import { space } from '@/tokens';
-import { holidayOn } from './days';
+import { holidayOn } from './holidays';
 
 export function DayHeading({ day, today }: { day: Day; today: Day }): ReactNode {
   const t = useText();
   const styles = useStyles();
   const formats = useFormats();
+  const language = useLanguage();
   const holiday = holidayOn(day);
   return (
     <Row wrap style={styles.heading}>
@@ -18,7 +19,7 @@ export function DayHeading({ day, today }: { day: Day; today: Day }): ReactNode 
         {formats.day(day)}
       </Text>
       {day === today && <Badge tint="blue" label={t('today')} />}
-      {holiday ? <Badge tint="rose" label={t('holiday', { name: holiday })} /> : null}
+      {holiday && <Badge tint="rose" label={holiday[language]} />}
     </Row>
   );
 }
@@ -28,7 +29,4 @@ const useStyles = themedStyles((palette) => ({
   heading: { paddingTop: space.md, paddingBottom: space.xs, backgroundColor: palette.page },
 }));
 
-const useText = defineTexts({
-  today: { ja: '今日', en: 'Today' },
-  holiday: { ja: '{{name}}', en: 'Holiday: {{name}}' },
-});
+const useText = defineTexts({ today: { ja: '今日', en: 'Today' } });

@@ -1,11 +1,10 @@
 import { EVENT_TYPES } from '@kayoeru/contract/event';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Row, Text } from '@/components';
+import { Card, Dot, Row, Text } from '@/components';
 import { defineTexts } from '@/core/text/texts';
 import { type TintName, space } from '@/tokens';
 import { TYPE_TINTS, useEntryKindName, useEventTypeName } from '../event/vocabulary';
-import { Dot } from './Dot';
 
 export function Legend(): ReactNode {
   const t = useText();
@@ -19,9 +18,7 @@ export function Legend(): ReactNode {
       </Row>
       <Row wrap justify="center" style={styles.line}>
         {EVENT_TYPES.map((type) => (
-          <Text key={type} variant="caption" tone={TYPE_TINTS[type]}>
-            {typeName(type)}
-          </Text>
+          <Meaning key={type} tint={TYPE_TINTS[type]} label={typeName(type)} />
         ))}
       </Row>
     </Card>

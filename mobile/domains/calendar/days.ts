@@ -2,15 +2,10 @@ import type { Day } from '@kayoeru/contract/time';
 import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { isHoliday } from 'japanese-holidays';
 import type { Tone } from '@/tokens';
+import { holidayOn } from './holidays';
 
 // A day is read as a local date and written back as one, so the phone's zone never enters.
-
-/** The name of the Japanese public holiday that falls on a day. */
-export function holidayOn(day: Day): string | undefined {
-  return isHoliday(parseISO(day));
-}
 
 /** Japanese calendars print Sundays and holidays in red, and Saturdays in blue. */
 export function toneOfDay(day: Day): Tone {

@@ -3,7 +3,6 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactNode } from 'react';
 import { NO_FIGURE, useFormats } from '@/core/text/format';
 import { defineTexts } from '@/core/text/texts';
-import { briefName } from '../school/identity';
 import { EventRow } from './EventRow';
 import type { DayEntry } from './entries';
 import type { Status } from './statuses';
@@ -19,7 +18,7 @@ interface Props {
 /** One entry in a day's list. */
 export function EntryRow({ entry: { kind, time, event }, now, mixed }: Props): ReactNode {
   const t = useText();
-  const { facts, day } = useFormats();
+  const { day } = useFormats();
   const typeName = useEventTypeName();
   const kindName = useEntryKindName();
   const isBooking = kind === 'booking';
@@ -31,10 +30,8 @@ export function EntryRow({ entry: { kind, time, event }, now, mixed }: Props): R
       event={event}
       now={now}
       when={time ?? NO_FIGURE}
-      detail={facts(
-        briefName(event.school),
-        isBooking ? t('heldOn', { day: day(event.startsAt) }) : typeName(event.type),
-      )}
+      namesSchool
+      detail={isBooking ? t('heldOn', { day: day(event.startsAt) }) : typeName(event.type)}
       hollow={isBooking}
       remarks={remarks}
     />

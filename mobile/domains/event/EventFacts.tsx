@@ -10,6 +10,7 @@ import { Badge, Column, Fact, LinkButton, Row, Text } from '@/components';
 import { useFormats } from '@/core/text/format';
 import { defineTexts } from '@/core/text/texts';
 import { space } from '@/tokens';
+import { SchoolTile } from '../school/SchoolTile';
 import { openSchool } from '../school/links';
 import { useStatuses } from './statuses';
 import { TYPE_TINTS, spanText, useCapacityName, useEventTypeName } from './vocabulary';
@@ -33,14 +34,17 @@ export function EventFacts({ event, now }: { event: SchoolEvent; now: Date }): R
           {t(event.checkedAt ? 'checked' : 'updated', { ago: formats.ago(event.checkedAt ?? event.updatedAt, now) })}
         </Text>
       </Row>
-      <Column>
-        <Text variant="figure" role="heading" aria-level={1} selectable>
-          {event.title}
-        </Text>
-        <Row style={styles.school}>
-          <LinkButton label={event.school.name} onPress={() => openSchool(event.schoolId)} />
-        </Row>
-      </Column>
+      <Row gap="md">
+        <SchoolTile school={event.school} />
+        <Column grow>
+          <Text variant="figure" role="heading" aria-level={1} selectable>
+            {event.title}
+          </Text>
+          <Row style={styles.school}>
+            <LinkButton label={event.school.name} onPress={() => openSchool(event.schoolId)} />
+          </Row>
+        </Column>
+      </Row>
       <Fact icon={Calendar}>{spanText(event, formats)}</Fact>
       {event.venue ? <Fact icon={MapPin}>{event.venue}</Fact> : null}
       {event.audience ? <Fact icon={Users}>{event.audience}</Fact> : null}

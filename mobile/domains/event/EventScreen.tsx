@@ -1,11 +1,12 @@
 import type { SchoolEvent } from '@kayoeru/contract/event';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactNode } from 'react';
 import { BackHeader, Column, Loaded, OfflineNotice, RoundButton, Screen } from '@/components';
 import { tick } from '@/core/haptics';
 import { useNow } from '@/core/now';
 import { defineTexts } from '@/core/text/texts';
+import { showToast } from '@/core/toast';
 import { FictionNotice } from '../school/FictionNotice';
 import { AlertSwitches } from './AlertSwitches';
 import { BookingActions } from './BookingActions';
@@ -44,6 +45,14 @@ function SaveButton({ event }: { event: SchoolEvent }): ReactNode {
   const t = useText();
   const change = useSwitchChange(event);
   const { saved } = event.pref;
+
+  function toggle(): void {
+    tick();
+    change({ saved: !saved });
+    const action = { label: t('seeList'), onPress: () => router.navigate('/saved-events') };
+    showToast(saved ? null : { message: t('saved'), action });
+  }
+
   return (
     <RoundButton
       icon={Bookmark}
@@ -51,12 +60,13 @@ function SaveButton({ event }: { event: SchoolEvent }): ReactNode {
       checked={saved}
       filled={saved}
       tone={saved ? 'accent' : 'text'}
-      onPress={() => {
-        tick();
-        change({ saved: !saved });
-      }}
+      onPress={toggle}
     />
   );
 }
 
-const useText = defineTexts({ save: { ja: 'イベントを保存', en: 'Save event' } });
+const useText = defineTexts({
+  save: { ja: 'イベントを保存', en: 'Save event' },
+  saved: { ja: 'イベントを保存しました', en: 'The event is saved' },
+  seeList: { ja: '一覧を見る', en: 'See the list' },
+});

@@ -14,6 +14,7 @@ import { SchoolTile } from '../school/SchoolTile';
 import { useSwitchChange } from './hooks';
 import { describeOutlook } from './outlook-words';
 import { eventsSwitched } from './repository';
+import { OUTLOOK_LOOKS } from './topic-looks';
 
 interface Props {
   school: SchoolName;
@@ -68,6 +69,7 @@ function EventSwitch({ event, now }: { event: SchoolEvent; now: Date }): ReactNo
   return (
     <SwitchRow
       bold
+      {...OUTLOOK_LOOKS[outlook.next]}
       title={event.title}
       detail={`${moment(event.startsAt)}\n${line}`}
       checked={event.pref.notify}

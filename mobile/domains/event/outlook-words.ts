@@ -24,7 +24,7 @@ export const useSilenceText = defineTexts<Silence>({
   event_off: { ja: 'このイベントの通知は届きません', en: 'No alerts for this event' },
   called_off: { ja: '中止のため届きません', en: 'No alerts: the event is called off' },
   booked: { ja: '予約済みのため届きません', en: 'No alerts: you have booked' },
-  kind_off: { ja: '下の項目がすべてオフのため届きません', en: 'No alerts: every kind is off' },
+  kind_off: { ja: '通知の種類がすべてオフのため届きません', en: 'No alerts: every kind is off' },
   category_off: { ja: '設定でオフのため届きません', en: 'No alerts: turned off in Settings' },
 });
 

@@ -1,22 +1,17 @@
 import type { Interview } from '@kayoeru/contract/interview';
 import { router } from 'expo-router';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Row, Text, Touchable } from '@/components';
+import { Card, Column, Fact, Text, Touchable } from '@/components';
 import { useAppDispatch } from '@/core/store/hooks';
 import { space } from '@/tokens';
-import { SchoolTile } from '../school/SchoolTile';
+import { SchoolBand } from '../school/SchoolBand';
 import { paragraphsOf } from './article';
 import { interviewApi } from './repository';
 import { useByline } from './texts';
 
-export function InterviewPreview({
-  interview,
-  namesSchool,
-}: {
-  interview: Interview;
-  namesSchool?: boolean;
-}): ReactNode {
+export function InterviewPreview({ interview }: { interview: Interview }): ReactNode {
   const dispatch = useAppDispatch();
   const byline = useByline();
   const { id, school, title, body } = interview;
@@ -28,25 +23,23 @@ export function InterviewPreview({
   }
   return (
     <Card padding="none">
-      <Touchable role="link" onPress={open} style={styles.preview}>
-        {namesSchool && (
-          <Row>
-            <SchoolTile school={school} scale="small" />
-            <Text variant="small" grow>
-              {school.name}
-            </Text>
-          </Row>
-        )}
-        <Text variant="heading">{title}</Text>
-        <Text variant="small" tone="muted" numberOfLines={2}>
-          {paragraphsOf(body).find(({ isQuestion }) => !isQuestion)?.text}
-        </Text>
-        <Text variant="caption" tone="accent">
-          {byline(interview)}
-        </Text>
+      <Touchable role="link" onPress={open}>
+        <SchoolBand school={school} style={styles.part}>
+          <Text variant="heading" role="heading" aria-level={2}>
+            {title}
+          </Text>
+        </SchoolBand>
+        <Column gap="sm" style={styles.part}>
+          <Text variant="small" numberOfLines={2}>
+            {paragraphsOf(body).find(({ isQuestion }) => !isQuestion)?.text}
+          </Text>
+          <Fact quiet icon={GraduationCap}>
+            {byline(interview)}
+          </Fact>
+        </Column>
       </Touchable>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ preview: { gap: space.sm, padding: space.lg } });
+const styles = StyleSheet.create({ part: { padding: space.lg } });

@@ -1,12 +1,14 @@
 import type { Interview } from '@kayoeru/contract/interview';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { BackHeader, Column, ListRow, Loaded, RowGroup, Screen, Text } from '@/components';
 import { useFormats } from '@/core/text/format';
-import { themedStyles } from '@/core/theme/theme';
-import { space } from '@/tokens';
+import { corner, space } from '@/tokens';
 import { FictionNotice } from '../school/FictionNotice';
+import { tintOf } from '../school/identity';
 import { openSchool } from '../school/links';
+import { SchoolBand } from '../school/SchoolBand';
 import { SchoolTile } from '../school/SchoolTile';
 import { paragraphsOf } from './article';
 import { interviewApi } from './repository';
@@ -22,7 +24,6 @@ export function InterviewScreen(): ReactNode {
 }
 
 function Article({ interview }: { interview: Interview }): ReactNode {
-  const styles = useStyles();
   const t = useInterviewText();
   const byline = useByline();
   const { dayWithYear, facts } = useFormats();
@@ -30,23 +31,20 @@ function Article({ interview }: { interview: Interview }): ReactNode {
   return (
     <>
       <Column role="article" gap="lg" style={styles.article}>
-        <Column gap="sm" style={styles.head}>
-          <Text variant="small" bold tone="accent">
-            {school.name}
-          </Text>
+        <SchoolBand school={school} style={styles.head}>
           <Text variant="figure" role="heading" aria-level={1}>
             {title}
           </Text>
           <Text variant="caption" tone="muted">
             {facts(byline(interview), t('published', { date: dayWithYear(publishedAt) }))}
           </Text>
-        </Column>
+        </SchoolBand>
         {paragraphsOf(body).map(({ text, isQuestion }, place) => (
           <Text
             key={place}
             variant="reading"
             bold={isQuestion}
-            tone={isQuestion ? 'accent' : 'text'}
+            tone={isQuestion ? tintOf(school.id) : 'text'}
             selectable
             style={isQuestion && styles.question}
           >
@@ -68,8 +66,8 @@ function Article({ interview }: { interview: Interview }): ReactNode {
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   article: { paddingHorizontal: space.xs },
-  head: { paddingBottom: space.lg, borderBottomWidth: 1, borderColor: palette.hairline },
+  head: { gap: space.sm, marginHorizontal: -space.xs, padding: space.lg, borderRadius: corner.card },
   question: { marginTop: space.md, marginBottom: -space.sm },
-}));
+});

@@ -23,7 +23,7 @@ export function InterviewsScreen(): ReactNode {
           return (
             <Column gap="md">
               {interviews.map((interview) => (
-                <InterviewPreview key={interview.id} interview={interview} namesSchool />
+                <InterviewPreview key={interview.id} interview={interview} />
               ))}
               <FictionNotice schools={interviews.map(({ school }) => school)} />
             </Column>

@@ -9,6 +9,6 @@ export const interviewApi = api.injectEndpoints({
       query: (schoolId) => ({ url: '/interviews', params: { schoolId } }),
       ...keptOffline('FavoriteSet'),
     }),
-    interview: build.query<Interview, string>({ query: (id) => ({ url: path`/interviews/${id}` }) }),
+    interview: build.query<Interview, string>({ query: (id) => ({ url: path`/interviews/${id}` }), ...keptOffline() }),
   }),
 });

@@ -5,7 +5,7 @@ import { readingMinutes } from './article';
 
 export const useInterviewText = defineTexts({
   title: { ja: '卒業生インタビュー', en: 'Interviews' },
-  subtitle: { ja: '大学生になった卒業生が、匿名で語ります', en: 'University students look back, anonymously' },
+  subtitle: { ja: '大学生になった卒業生が、匿名で語ります', en: 'Graduates look back, anonymously' },
   classOf: { ja: '{{year}}年卒', en: 'Class of {{year}}' },
   readingTime: { ja: '約{{count}}分で読めます', en: '{{count}} min read' },
   published: { ja: '{{date}} 公開', en: 'Published {{date}}' },

@@ -3,23 +3,15 @@ import { type Day, dayOf } from '@kayoeru/contract/time';
 import { uniqBy } from 'es-toolkit/array';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { type ReactNode, useState } from 'react';
-import {
-  ActionButton,
-  BackHeader,
-  ListRow,
-  Loaded,
-  OfflineNotice,
-  Prompt,
-  RowGroup,
-  Screen,
-  Section,
-} from '@/components';
+import { StyleSheet } from 'react-native';
+import { ActionButton, BackHeader, Loaded, OfflineNotice, Prompt, RowGroup, Screen, Section } from '@/components';
 import { useNow } from '@/core/now';
 import { useFormats } from '@/core/text/format';
 import { defineTexts } from '@/core/text/texts';
+import { space } from '@/tokens';
 import { NoFavorites } from '../favorite/NoFavorites';
 import { FictionNotice } from '../school/FictionNotice';
-import { SchoolTile } from '../school/SchoolTile';
+import { SchoolBand } from '../school/SchoolBand';
 import { type NewsDay, newsByDay } from './days';
 import { NewsRow } from './NewsRow';
 import { newsApi } from './repository';
@@ -72,7 +64,7 @@ function Digest({ day, items, today }: NewsDay & { today: Day }): ReactNode {
     <Section title={day ? formats.facts(day === today && t('today'), formats.day(day)) : t('earlier')}>
       {uniqBy(items, ({ schoolId }) => schoolId).map(({ school }) => (
         <RowGroup key={school.id} role="group" aria-label={school.name}>
-          <ListRow bold title={school.name} leading={<SchoolTile school={school} scale="small" />} />
+          <SchoolBand school={school} style={styles.band} />
           {items
             .filter(({ schoolId }) => schoolId === school.id)
             .map((item) => (
@@ -84,11 +76,13 @@ function Digest({ day, items, today }: NewsDay & { today: Day }): ReactNode {
   );
 }
 
+const styles = StyleSheet.create({ band: { paddingHorizontal: space.md, paddingVertical: space.sm } });
+
 const useText = defineTexts({
   title: { ja: 'ニュース', en: 'News' },
   subtitle: {
-    ja: '公式サイトの新着を毎朝 {{time}} にまとめます',
-    en: 'Gathered from official sites every morning at {{time}}',
+    ja: '公式サイトの新着を毎朝 {{time}} にお届け',
+    en: 'From official sites, daily at {{time}}',
   },
   today: { ja: '今日', en: 'Today' },
   earlier: { ja: 'それ以前', en: 'Earlier' },

@@ -1,5 +1,5 @@
 import type { StoredNotification } from '@kayoeru/contract/notification';
-import { dayOf, timeOf } from '@kayoeru/contract/time';
+import { dayOf } from '@kayoeru/contract/time';
 import { groupBy, union } from 'es-toolkit/array';
 import { router, useIsFocused } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
@@ -7,8 +7,7 @@ import Settings2 from 'lucide-react-native/icons/settings-2';
 import { type ReactNode, useEffect, useState } from 'react';
 import {
   BackHeader,
-  Column,
-  ListRow,
+  GroupList,
   Loaded,
   OfflineNotice,
   Prompt,
@@ -16,15 +15,13 @@ import {
   RowGroup,
   Screen,
   Section,
-  Text,
 } from '@/components';
 import { useNow } from '@/core/now';
 import { useAppDispatch } from '@/core/store/hooks';
 import { useFormats } from '@/core/text/format';
 import { defineTexts } from '@/core/text/texts';
-import { GroupList } from '../event/GroupList';
-import { useNotifications, useOpenAlert } from './hooks';
-import { KIND_LOOKS } from './kind-looks';
+import { NotificationRow } from './NotificationRow';
+import { useNotifications } from './hooks';
 import { notificationsRead } from './repository';
 
 export function NotificationsScreen(): ReactNode {
@@ -81,38 +78,10 @@ function unreadIds(notifications: readonly StoredNotification[] = []): string[] 
   return notifications.filter(({ read }) => !read).map(({ id }) => id);
 }
 
-function NotificationRow({ notification, isNew }: { notification: StoredNotification; isNew: boolean }): ReactNode {
-  const t = useText();
-  const openAlert = useOpenAlert();
-  return (
-    <ListRow
-      role="link"
-      {...KIND_LOOKS[notification.kind]}
-      bold={isNew}
-      title={notification.title}
-      detail={notification.body}
-      trailing={
-        <Column align="flex-end" gap="xs">
-          <Text variant="caption" tone="muted">
-            {timeOf(notification.createdAt)}
-          </Text>
-          {isNew && (
-            <Text variant="caption" bold tone="accent">
-              {t('new')}
-            </Text>
-          )}
-        </Column>
-      }
-      onPress={() => openAlert(notification)}
-    />
-  );
-}
-
 const useText = defineTexts({
   title: { ja: 'お知らせ', en: 'Notifications' },
   switches: { ja: 'イベントの通知', en: 'Event alerts' },
   today: { ja: '今日', en: 'Today' },
-  new: { ja: '新着', en: 'New' },
   empty: { ja: 'お知らせはまだありません', en: 'No notifications yet' },
   whatComes: {
     ja: 'お気に入り校の空席、予約開始、イベントの変更などがここに届きます。',

@@ -1,4 +1,5 @@
 import type { Inbox, Question } from '@kayoeru/contract/question';
+import { MINUTE_MS } from '@kayoeru/contract/time';
 import InboxIcon from 'lucide-react-native/icons/inbox';
 import { type ReactNode, useState } from 'react';
 import { BackHeader, FailureNotice, FigureStrip, Loaded, Prompt, Screen, Section } from '@/components';
@@ -13,7 +14,7 @@ import { answerDrafts, questionApi } from './repository';
 
 export function InboxScreen(): ReactNode {
   const t = useText();
-  const inbox = questionApi.useInboxQuery();
+  const inbox = questionApi.useInboxQuery(undefined, { pollingInterval: MINUTE_MS, skipPollingIfUnfocused: true });
   const [answering, setAnswering] = useState<Question>();
   return (
     <Screen header={<BackHeader title={t('title')} subtitle={inbox.data?.teacher.alias} />} onRefresh={inbox.refetch}>
