@@ -42,6 +42,13 @@ describe.skipIf(!hasReferenceData())('the real schools', () => {
     ['開成高校', '開成中学校'],
     ['桜修館', '東京都立桜修館中等教育学校'],
     ['武蔵', '武蔵中学校'],
+    ['渋谷幕張', '渋谷教育学園幕張中学校'],
+    ['豊島岡女子', '豊島岡女子学園中学校'],
+    ['鷗友学園', '鴎友学園女子中学校'],
+    ['芝浦工大柏', '芝浦工業大学柏中学校'],
+    ['法政第二', '法政大学第二中学校'],
+    ['日大第二', '日本大学第二中学校'],
+    ['佼成学園', '佼成学園中学校'],
   ])('%s is %s', (written, name) => {
     expect(nameOf(written)).toBe(name);
   });
@@ -53,6 +60,8 @@ describe.skipIf(!hasReferenceData())('the real schools', () => {
     ['開城中学校', ['開成中学校']],
     ['浦和高校', ['さいたま市立浦和中学校']],
     ['桜陰', ['桜蔭中学校']],
+    ['世田谷中学校', ['世田谷学園中学校']],
+    ['東京家政', ['東京家政学院中学校', '東京家政大学附属女子中学校']],
   ])('%s is not guessed, and its candidates are listed', (written, candidates) => {
     for (const candidate of candidates) expect(() => nameOf(written)).toThrow(candidate);
   });

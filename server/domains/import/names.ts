@@ -25,6 +25,25 @@ function withShorterFounder(name: string): string[] {
   return /[都県]/.test(founder) || rest.endsWith('中等教育学校') ? [founder + rest, rest] : [founder + rest];
 }
 
+const SHORTENINGS = [
+  /教育学園/,
+  /(?<=[工農])業(?=大)/,
+  /(?<=日)本(?=大)/,
+  /大(?=第|高等学院)/,
+  /学[園院]$/,
+  /女子$/,
+  /大$/,
+];
+// Anything shorter is too often a place, and so some town's own junior high: 世田谷, 鎌倉.
+const SHORTEST = 4;
+
+/** As cram schools' tables print names: 渋谷幕張, 芝浦工大柏, 法政第二, 豊島岡女子, 鴎友学園. */
+function shortened(name: string): string[] {
+  const forms = new Set([schoolStem(name)]);
+  for (const part of SHORTENINGS) for (const form of Array.from(forms)) forms.add(form.replace(part, ''));
+  return [...forms].filter(({ length }) => length >= SHORTEST);
+}
+
 export function indexSchools(schools: readonly Listing[]): NameIndex {
   return indexNames(schools, [
     BY_ID,
@@ -33,9 +52,19 @@ export function indexSchools(schools: readonly Listing[]): NameIndex {
     // A short name keeps its own ending: 慶應中等部 does not lay claim to 慶應.
     { listed: ({ name, shortName }) => [name, shortName && `${shortName}中`], key: schoolStem },
     { listed: ({ name }) => withShorterFounder(name ?? ''), key: schoolStem },
+    { listed: ({ name }) => shortened(name ?? ''), key: schoolStem },
   ]);
 }
 
+function stationStem(name: string): string {
+  return spellingKey(name).replace(/駅$/, '');
+}
+
+/** Without a line before it or a second name after it: JR山手線 巣鴨駅, 押上〈スカイツリー前〉. */
+function bareStation(name: string): string {
+  return stationStem(name.normalize('NFKC').replace(/^.+線(?=[\s「])|^JR|[(〈].*/g, ''));
+}
+
 export function indexStations(stations: readonly Listing[]): NameIndex {
-  return indexNames(stations, [BY_ID, { ...BY_NAME, key: (name) => spellingKey(name).replace(/駅$/, '') }]);
+  return indexNames(stations, [BY_ID, { ...BY_NAME, key: stationStem }, { ...BY_NAME, key: bareStation }]);
 }

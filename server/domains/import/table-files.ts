@@ -1,8 +1,9 @@
 import { type DataFile, readDataFile } from './files';
 import { type Findings, quote } from './findings';
 import { LIMITS, refuseBeyond } from './limits';
+import { readBody } from './sheet/body';
 import type { TableSheet } from './sheet/entries';
-import { findHeader } from './sheet/header';
+import { findHeaders } from './sheet/header';
 import { columnCalled, layOut } from './sheet/layout';
 import type { Sheet } from './sheet/sheet';
 import { readTextFile } from './sheet/text-file';
@@ -15,6 +16,8 @@ export interface TableChoices {
   /** Texts for columns that a file lacks, by any of their headings. */
   set?: Record<string, string>;
 }
+
+const LONGEST_TITLE = 300;
 
 type Report = Record<'problems' | 'notes', Findings>;
 
@@ -51,7 +54,7 @@ async function openFile(file: DataFile, { as, set = {} }: TableChoices, { notes 
     const name = ofSheet ?? ofFile ?? tableMentionedIn(sheet.name);
     const table = name && TABLES[name];
     const label = sheets.length > 1 ? `${file.path} [${sheet.name}]` : file.path;
-    return { file: label, sheet, table, header: table && findHeader(sheet.rows, table) };
+    return { file: label, sheet, table, headers: table ? findHeaders(sheet.rows, table) : [] };
   });
 
   if (!ofFile && !placed.some(({ table }) => table)) {
@@ -59,14 +62,21 @@ async function openFile(file: DataFile, { as, set = {} }: TableChoices, { notes 
     notes.add({ file: file.path }, `Skipped. ${UNNAMED}`);
     return [];
   }
-  if (!placed.some(({ header }) => header)) {
+  if (!placed.some(({ headers }) => headers.length > 0)) {
     const { table, sheet } = placed.find((each) => each.table) ?? {};
     throw new Error(table && sheet ? describeMissingHeader(table, sheet) : 'It is empty.');
   }
-  return placed.flatMap(({ table, header, ...rest }) => {
-    if (table && header) return { ...rest, table, header, layout: layOut(table, header, rest.sheet.name, set) };
-    notes.add({ file: rest.file }, 'Skipped, since neither its name nor its header is that of a table.');
-    return [];
+  return placed.flatMap(({ file: label, sheet, table, headers }) => {
+    if (!table || headers.length === 0) {
+      notes.add({ file: label }, 'Skipped, since neither its name nor its header is that of a table.');
+      return [];
+    }
+    const above = sheet.rows.slice(0, headers[0]?.start).flat().join(' ');
+    const title = `${above.slice(0, LONGEST_TITLE)} ${sheet.name} ${file.name}`.normalize('NFKC');
+    return headers.map((header, index) => {
+      const body = readBody(sheet.rows, table, header, headers[index + 1]);
+      return { file: label, sheet, table, title, header, body, layout: layOut(table, header, body, sheet.name, set) };
+    });
   });
 }
 

@@ -4,25 +4,28 @@ import { LIMITS, refuseBeyond } from '../limits';
 import { type Plan, isSkipped, reportFailure } from '../plan';
 import type { Entry, Origin, Table } from '../table';
 import type { Kind, Surroundings } from '../values/kind';
-import { type BodyRow, DASH, readBody } from './body';
+import { type Body, type BodyRow, DASH } from './body';
 import type { Header } from './header';
 import type { Layout } from './layout';
 import type { Sheet } from './sheet';
 
-/** A sheet that is known to hold a table. */
+/** A table as it was found in a sheet. */
 export interface TableSheet {
   /** The file and, in a workbook, the sheet, as messages name them. */
   file: string;
   table: Table;
   sheet: Sheet;
+  /** What stands above the header, then the sheet's name and the file's. */
+  title: string;
   header: Header;
+  body: Body;
   layout: Layout;
 }
 
 /** One entry for each row or, where figures run across, for each of a row's figures. */
 export function readEntries(source: TableSheet, plan: Plan): Entry[] {
-  const { file, sheet, header, layout } = source;
-  const { data, remarks } = readBody(sheet, header);
+  const { file, body, layout } = source;
+  const { data, remarks } = body;
   refuseBeyond(LIMITS.figures, data.length * layout.figures.length, 'figures');
 
   if (layout.ignored.length > 0) plan.notes.add({ file }, `Ignored columns: ${layout.ignored.join(', ')}.`);
@@ -31,7 +34,7 @@ export function readEntries(source: TableSheet, plan: Plan): Entry[] {
   return data.flatMap((row) => readRow(source, row, plan));
 }
 
-function readRow(source: TableSheet, { row, cells }: BodyRow, plan: Plan): Entry[] {
+function readRow(source: TableSheet, { row, cells, captioned }: BodyRow, plan: Plan): Entry[] {
   const { file, table, sheet, header, layout } = source;
   const headingOf = (name: string): string =>
     layout.columns.get(name)?.text ?? table.columns[name]?.headings[0] ?? name;
@@ -40,6 +43,7 @@ function readRow(source: TableSheet, { row, cells }: BodyRow, plan: Plan): Entry
     today: plan.today,
     directory: plan.directory,
     hasDecimalCommas: sheet.delimiter === ';',
+    title: source.title,
     beside: textOf,
     note: (message) => plan.notes.add({ file, row }, message),
   };
@@ -52,7 +56,7 @@ function readRow(source: TableSheet, { row, cells }: BodyRow, plan: Plan): Entry
   }
 
   const origin: Origin = { file, row, headingOf, isFaulty: false };
-  const shared: Entry = { ...layout.named, origin };
+  const shared: Entry = { ...layout.named, ...captioned, origin };
   for (const name of [...layout.columns.keys(), ...layout.set.keys()]) {
     shared[name] = read(name, textOf(name), headingOf(name));
   }

@@ -1,6 +1,7 @@
-import { maxBy, sumBy, uniq, uniqBy } from 'es-toolkit';
+import { isEqual, maxBy, sumBy, uniq, uniqBy } from 'es-toolkit';
+import { LIMITS, refuseBeyond } from '../limits';
 import type { Table } from '../table';
-import { type Heading, headingReader } from './headings';
+import { type Heading, type HeadingReader, headingReader } from './headings';
 
 export interface HeaderCell {
   index: number;
@@ -19,22 +20,57 @@ export interface Header {
 const MOST_ROWS_ABOVE = 30;
 const MOST_LEVELS = 3;
 
-/** The row, or stack of rows, near the top that names most of the table's columns. */
-export function findHeader(rows: readonly string[][], table: Table): Header | undefined {
+/** The header near the top of a sheet, and those of any other tables above or below its own. */
+export function findHeaders(rows: readonly string[][], table: Table): Header[] {
   const read = headingReader(table);
-  const namesAColumn = (row: string[]): boolean => row.some((text) => text && 'word' in (read([text]) ?? {}));
-  const top = rows.slice(0, MOST_ROWS_ABOVE + MOST_LEVELS).map(namesAColumn);
+  const main = maxBy(candidates(rows, 0, MOST_ROWS_ABOVE + MOST_LEVELS, read), countNamed);
+  if (!main) return [];
 
-  const candidates: Header[] = [];
+  // Another table shows itself by the same first heading, in the same column.
+  const index = main.cells.findIndex(({ heading }) => heading && 'word' in heading);
+  const mark = rows.slice(main.start, main.end).findLast((row) => row[index])?.[index];
+  const headers: Header[] = [];
+  // The first row that is neither a header nor data above.
+  let free = 0;
+  function add(header: Header | undefined): void {
+    if (!header) return;
+    free = header.end;
+    if (!isEqual(header.cells, headers.at(-1)?.cells)) headers.push(header);
+    refuseBeyond(LIMITS.tables, headers.length, 'tables in a sheet');
+  }
+  rows.forEach((row, at) => {
+    if (at === main.start) add(main);
+    if (at < free || !row[index]) return;
+    const from = Math.max(free, at + 1 - MOST_LEVELS);
+    free = at + 1;
+    if (row[index] !== mark) return;
+    const through = candidates(rows, from, at + MOST_LEVELS, read).filter(({ start, end }) => start <= at && at < end);
+    add(
+      maxBy(
+        through.filter((header) => countNamed(header) > 1),
+        countNamed,
+      ),
+    );
+  });
+  return headers;
+}
+
+/** Each row, and then each stack of rows, within a stretch that names any of the table's columns. */
+function candidates(rows: readonly string[][], from: number, to: number, read: HeadingReader): Header[] {
+  const stretch = rows.slice(from, to);
+  const namesAColumn = stretch.map((row) => read(stack([row])).some((heading) => heading && 'word' in heading));
+
+  const found: Header[] = [];
   for (let levels = 1; levels <= MOST_LEVELS; levels++) {
-    for (let start = 0, end = levels; end <= top.length; start++, end++) {
-      if (!top.slice(start, end).includes(true)) continue;
-      const stacks = stack(rows.slice(start, end));
-      const cells = stacks.map((texts, index) => ({ index, text: texts.join(' '), heading: read(texts) }));
-      candidates.push({ cells, start, end });
+    for (let start = 0, end = levels; end <= stretch.length; start++, end++) {
+      if (!namesAColumn.slice(start, end).includes(true)) continue;
+      const stacks = stack(stretch.slice(start, end));
+      const headings = read(stacks);
+      const cells = stacks.map((texts, index) => ({ index, text: texts.join(' '), heading: headings[index] }));
+      found.push({ cells, start: from + start, end: from + end });
     }
   }
-  return maxBy(candidates, countNamed);
+  return found;
 }
 
 function countNamed({ cells }: Header): number {

@@ -1,6 +1,7 @@
 import { findKey, groupBy, minBy } from 'es-toolkit';
 import { spellingKey } from '../../../core/search-key';
 import type { Column, Table } from '../table';
+import type { Body } from './body';
 import type { Header, HeaderCell } from './header';
 import { type FigureHeading, readFigureHeading } from './headings';
 
@@ -19,7 +20,13 @@ export interface Layout {
   faults: string[];
 }
 
-export function layOut(table: Table, header: Header, sheetName: string, settings: Record<string, string>): Layout {
+export function layOut(
+  table: Table,
+  header: Header,
+  body: Body,
+  sheetName: string,
+  settings: Record<string, string>,
+): Layout {
   const rivals = Object.entries(table.columns).map(([name, column]) => ({ name, cells: bestCells(column, header) }));
   const columns = new Map(rivals.flatMap(({ name, cells: [cell] }) => (cell ? [[name, cell] as const] : [])));
   const named = readFigureHeading(table, [sheetName])?.values ?? {};
@@ -42,7 +49,7 @@ export function layOut(table: Table, header: Header, sheetName: string, settings
   const alike = Object.values(groupBy(figures, ({ heading }) => JSON.stringify([heading.column, heading.values])));
   const repeats = [...rivals.map(({ cells }) => cells), ...alike].filter((cells) => cells.length > 1);
   const layout = { columns, figures, named, set, ignored };
-  return { ...layout, faults: [...repeats.map(describeRepeat), ...findLacks(table, layout)] };
+  return { ...layout, faults: [...repeats.map(describeRepeat), ...findLacks(table, layout, body)] };
 }
 
 export function columnCalled(table: Table, heading: string): string | undefined {
@@ -79,9 +86,9 @@ function describeRepeat(cells: readonly HeaderCell[]): string {
   return `Columns ${listed} have the same meaning. Rename or remove all but one.`;
 }
 
-function findLacks({ columns, needs, across }: Table, layout: Omit<Layout, 'faults'>): string[] {
+function findLacks({ columns, needs, across }: Table, layout: Omit<Layout, 'faults'>, { data }: Body): string[] {
   const inHeadings = layout.figures.flatMap(({ heading }) => [heading.column, ...Object.keys(heading.values)]);
-  const given = [...givenInEveryRow(layout), ...inHeadings];
+  const given = [...givenInEveryRow(layout), ...inHeadings, ...Object.keys(data[0]?.captioned ?? {})];
   const wanted = [...needs];
   if (across && given.includes(across.figures[0])) wanted.push(...across.needs);
   if (across && !across.isOptional) wanted.push(across.figures);

@@ -16,13 +16,16 @@ export function refuseOtherPrefecture(text: string): void {
   if (OTHER_PREFECTURES.test(text)) throw new UnknownSchool(`${quote(text)} is outside the six prefectures.`);
 }
 
+const BULLET_OR_FOOTNOTE = /^[◎○●☆★◆◇■□▲△]|[※*＊][\d０-９]?$/g;
+
 const school: Kind<string> = {
   expected: "a school's id or name",
   read: (text, { directory, beside }) => {
     const [coded] = beside('schoolCode') ? directory.schools.find(beside('schoolCode')) : [];
     if (coded) return coded.id;
     refuseOtherPrefecture(beside('schoolPrefecture'));
-    return phrase.read(text) && identify(directory, 'schools', text, prefecture.read(beside('schoolPrefecture')));
+    const name = phrase.read(text.replace(BULLET_OR_FOOTNOTE, ''));
+    return name ? identify(directory, 'schools', name, prefecture.read(beside('schoolPrefecture'))) : undefined;
   },
 };
 
@@ -32,11 +35,12 @@ export const PREFECTURE_HEADINGS = 'prefecture 都道府県 都道府県名 都�
 export const YEAR_HEADINGS = 'year 年度 入試年度 年 西暦';
 export const SEX_HEADINGS = 'sex 性別 男女 男女別 男女区分';
 export const SCALE_HEADINGS = 'scale 模試 模試名 模試会社 塾 塾名 基準 尺度 偏差値種別';
-export const SCORE_HEADINGS = 'score 偏差値 80偏差値 80%偏差値 結果偏差値 予想偏差値 Aライン80偏差値 80%';
+export const SCORE_HEADINGS =
+  'score 偏差値 80偏差値 80%偏差値 結果偏差値 予想偏差値 Aライン80偏差値 Aライン80 Aライン 80%';
 
 /** The column that names a row's school, and two that help to say which is meant. */
 export const SCHOOL_COLUMNS = {
-  schoolId: column(school, `school ${SCHOOL_NAME_HEADINGS} 学校 中学校 高校名 ${SCHOOL_CODE_HEADINGS}`),
+  schoolId: column(school, `school ${SCHOOL_NAME_HEADINGS} 学校 中学校 高校名 出身校 ${SCHOOL_CODE_HEADINGS}`),
   schoolCode: column(phrase, SCHOOL_CODE_HEADINGS),
   schoolPrefecture: column(phrase, PREFECTURE_HEADINGS),
 };

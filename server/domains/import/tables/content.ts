@@ -45,7 +45,7 @@ export const interviewsTable = defineTable({
     ...SCHOOL_COLUMNS,
     title: column(phrase, 'title タイトル 題名 見出し'),
     gradYear: column(year, 'grad_year 卒業年 卒業年度'),
-    body: column(prose, 'body 本文 内容 記事'),
+    body: column(prose, 'body 本文 記事本文 内容 記事'),
     publishedAt: column(instant, 'published_at 公開日 公開日時 掲載日'),
   },
   needs: [['schoolId'], ['title']],

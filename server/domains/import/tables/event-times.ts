@@ -2,6 +2,7 @@ import { type ClockTime, type Moment, dayOf, shiftDay } from '@kayoeru/contract/
 import { attempt, pickBy } from 'es-toolkit';
 import { type Period, toMoment } from '../../../core/japanese-date/period';
 import type { EventRow } from '../../event/model';
+import { quote } from '../findings';
 import { placeOf } from '../pairing';
 import type { Plan } from '../plan';
 import { type Entry, type ValuesOf, column } from '../table';
@@ -9,10 +10,20 @@ import { type Hours, hours, period, periodAroundToday } from '../values/dates';
 import type { Kind } from '../values/kind';
 import { phrase } from '../values/text';
 
+/** No school opens its doors at 1:30 in the night, but the afternoon is not for us to guess. */
+function refuseTwelveHourClock(text: string): void {
+  const plain = text.normalize('NFKC');
+  const [hour = ''] = /\d\d?(?=:\d\d|時)/.exec(plain) ?? [];
+  if (/^[1-5]$/.test(hour) && !/午[前後]|[ap]\.?m/i.test(plain)) {
+    throw new Error(`${quote(text)} would be at night. Write the hour as ${Number(hour) + 12}, or with 午前 or 午後.`);
+  }
+}
+
 /** A festival's two days are as often listed, 9月18日・19日, as written as a range. */
 const eventDate: Kind<Period> = {
   expected: periodAroundToday.expected,
   read: (text, surroundings) => {
+    refuseTwelveHourClock(text);
     const asRange = text.replace(/[・･、,，]\s*(?=[\d０-９])/, '～');
     const [, found] = attempt(() => asRange !== text && periodAroundToday.read(asRange, surroundings));
     if (found && found.end && dayOf(found.end) === shiftDay(dayOf(found.start), 1)) return found;
@@ -39,7 +50,10 @@ const end: Kind<Period | Hours> = {
 /** Words such as 午前 fix no time. */
 const openingHours: Kind<Hours | null> = {
   expected: hours.expected,
-  read: (text) => (/^(?:終日|午前中?|午後)$/.test(text) ? null : hours.read(text)),
+  read: (text) => {
+    refuseTwelveHourClock(text);
+    return /^(?:終日|午前中?|午後)$/.test(text) ? null : hours.read(text);
+  },
 };
 
 const FIXES_NO_DAY = /[月日間]\s*(?:ほど|程度)?前|[上中下初]旬|月\s*(?:頃|ごろ|予定)|随時|後日|不要|決まり次第/;

@@ -15,7 +15,7 @@ export const eventsTable = defineTable({
   columns: {
     id: column(recordId, 'id event_id イベントID'),
     ...SCHOOL_COLUMNS,
-    title: column(phrase, 'title イベント名 行事名 説明会名 タイトル 名称 イベント 行事'),
+    title: column(phrase, 'title イベント名 行事名 説明会名 タイトル 名称 イベント 行事 内容'),
     type: column(eventType, 'type 種別 種類 イベント種別 区分'),
     ...TIME_COLUMNS,
     venue: column(phrase, 'venue 会場 場所 開催場所'),

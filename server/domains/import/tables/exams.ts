@@ -1,6 +1,7 @@
 import type { ExamSlot, Sex } from '@kayoeru/contract/exam';
-import { type Day, dayOf } from '@kayoeru/contract/time';
+import { type Day, type Moment, dayOf, hasTime, toInstant } from '@kayoeru/contract/time';
 import { groupBy, maxBy } from 'es-toolkit';
+import { toMoment } from '../../../core/japanese-date/period';
 import { type ExamSessionRow, examSessions } from '../../school/model';
 import { merge } from '../merge';
 import { placeOf } from '../pairing';
@@ -19,9 +20,11 @@ function yearOfEntry(day: Day): number {
   return Number(day.slice(0, 4)) + (day.slice(5) >= '04' ? 1 : 0);
 }
 
-const periodInSeason = period(({ today, beside, note }) => {
+const SEASON_IN_TITLE = /(?:20\d\d|(?:令和|R)\d\d?)(?=年度|年?入試)/;
+
+const periodInSeason = period(({ today, title, beside, note }) => {
   const stated = year.read(beside('year'));
-  const entry = stated ?? yearOfEntry(today);
+  const entry = stated ?? year.read(SEASON_IN_TITLE.exec(title)?.[0] ?? '') ?? yearOfEntry(today);
   if (!stated)
     note(`A date with no year or weekday is taken to be for entry in ${entry}. --set year=YEAR changes that.`);
   return `${entry - 1}-10-01`;
@@ -33,15 +36,25 @@ interface Sitting {
   hasYear: boolean;
 }
 
-/** A date, which may carry its slot: 2月1日(月)午後. */
+/** The one slot that a date or a label names. */
+function slotIn(text: string): ExamSlot | undefined {
+  const [named = '', other] = text.normalize('NFKC').match(/午[前後]|(?<![a-z])[ap]m(?![a-z])/gi) ?? [];
+  return other ? undefined : examSlot.read(named);
+}
+
+function slotAt(start: Moment): ExamSlot | undefined {
+  if (!hasTime(start)) return undefined;
+  return toInstant(start) < toInstant(toMoment(dayOf(start), '12:00')) ? 'am' : 'pm';
+}
+
+/** A date, which may carry its slot or its time: 2月1日(月)午後. */
 const sitting: Kind<Sitting> = {
   expected: 'one day',
   read: (text, surroundings) => {
     const { start, end } = periodInSeason.read(text, surroundings) ?? {};
     if (!start || (end && dayOf(end) !== dayOf(start))) return undefined;
-    const plain = text.normalize('NFKC');
-    const slot = examSlot.read(/午[前後]|[ap]m/i.exec(plain)?.[0] ?? '');
-    return { day: dayOf(start), slot, hasYear: /年|\d{4}|\d[./-]\d+[./-]\d/.test(plain) };
+    const hasYear = /年|\d{4}|\d[./-]\d+[./-]\d/.test(text.normalize('NFKC'));
+    return { day: dayOf(start), slot: slotAt(start) ?? slotIn(text), hasYear };
   },
 };
 
@@ -77,7 +90,7 @@ export const examsTable = defineTable({
   columns: {
     ...SCHOOL_COLUMNS,
     year: column(year, YEAR_HEADINGS),
-    date: column(sitting, 'date 試験日 入試日 入試日程 試験日程 実施日 日程 日付'),
+    date: column(sitting, 'date 試験日 試験日時 入試日 入試日程 試験日程 実施日 日程 日付'),
     label: column(phrase, 'label 入試名 試験名 入試名称 入試回 試験回 回次 回 名称 入試区分 試験区分'),
     slot: column(examSlot, 'slot 午前午後 時間帯 AM/PM'),
     sex: column(sex, `${SEX_HEADINGS} 対象`),

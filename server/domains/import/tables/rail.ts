@@ -18,7 +18,7 @@ const station: Kind<string> = {
 export const stationsTable = defineTable({
   titles: '駅',
   columns: {
-    id: column(recordId, 'id station_id 駅コード 駅ID コード'),
+    id: column(recordId, 'id station_id 駅コード 駅CD 駅ID コード'),
     name: column(phrase, 'name 駅名 名称 駅'),
     kana: column(phrase, 'kana かな ふりがな よみがな よみ 読み 駅名かな'),
     romaji: column(phrase, 'romaji ローマ字 英語名'),
@@ -34,11 +34,11 @@ export const stationsTable = defineTable({
 export const linesTable = defineTable({
   titles: '路線',
   columns: {
-    lineId: column(recordId, 'line_id 路線コード 路線ID'),
+    lineId: column(recordId, 'line_id 路線コード 路線CD 路線ID'),
     name: column(phrase, 'line 路線名 路線'),
     color: column(colour, 'color colour 色 路線色 路線カラー ラインカラー'),
     position: column(wholeNumber(1_000_000), 'position 順番 順序 駅順 並び順'),
-    stationId: column(station, 'station_id 駅コード 駅ID station 駅名 駅'),
+    stationId: column(station, 'station_id 駅コード 駅CD 駅ID station 駅名 駅'),
   },
   needs: [['lineId']],
   async plan(entries, plan) {
@@ -55,16 +55,34 @@ export const linesTable = defineTable({
   },
 });
 
+const mode = oneOf({ walk: '徒歩 歩き', bus: 'バス スクールバス 路線バス' });
+const minutes = wholeNumber(120, '分', 'min');
+
+/** Minutes, which may carry their mode: 徒歩約8分. */
+const way: Kind<{ minutes: number; mode: ReturnType<typeof mode.read> }> = {
+  expected: minutes.expected,
+  read: (text, surroundings) => {
+    const [start = '', named = ''] = /^(徒歩|(?:スクール|路線)?バス)?で?\s?約?/.exec(text) ?? [];
+    const taken = minutes.read(text.slice(start.length), surroundings);
+    return taken === undefined ? undefined : { minutes: taken, mode: mode.read(named) };
+  },
+};
+
 export const accessTable = defineTable({
   titles: 'アクセス 交通 最寄り駅 最寄駅',
   columns: {
     ...SCHOOL_COLUMNS,
     stationId: column(station, 'station station_id 駅コード 駅ID 最寄り駅 最寄駅 駅名 駅'),
-    mode: column(oneOf({ walk: '徒歩 歩き', bus: 'バス スクールバス 路線バス' }), 'mode 手段 交通手段 移動手段 方法'),
-    minutes: column(wholeNumber(120, '分', 'min'), 'minutes 所要時間 所要分 分数 分 時間'),
+    mode: column(mode, 'mode 手段 交通手段 移動手段 方法'),
+    minutes: column(way, 'minutes 所要時間 所要分 分数 分 時間'),
   },
   needs: [['schoolId'], ['stationId'], ['minutes']],
   async plan(entries, plan) {
-    await merge(plan, accessRoutes, entries, { key: ['schoolId', 'stationId', 'mode'] });
+    const routes = entries.map(({ minutes: taken, ...entry }) => {
+      const route = { ...entry, minutes: taken?.minutes };
+      if (taken?.mode) route.mode ??= taken.mode;
+      return route;
+    });
+    await merge(plan, accessRoutes, routes, { key: ['schoolId', 'stationId', 'mode'] });
   },
 });

@@ -52,7 +52,13 @@ export const schoolsTable = defineTable({
   },
   needs: [['id', 'name', 'school']],
   async plan(entries, plan) {
-    plan.directory.schools = indexSchools(await merge(plan, schools, await withIds(entries, plan), { key: ['id'] }));
+    const rows = await merge(plan, schools, await withIds(entries, plan), {
+      key: ['id'],
+      defaults: ({ address }) => ({
+        prefecture: prefecture.read(/\p{Script=Han}{2,3}?[都県]/u.exec(address ?? '')?.[0] ?? ''),
+      }),
+    });
+    plan.directory.schools = indexSchools(rows);
   },
 });
 

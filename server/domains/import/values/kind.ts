@@ -7,6 +7,8 @@ export interface Surroundings {
   directory: Directory;
   /** Files separated by semicolons come from spreadsheets that write 12,5. */
   hasDecimalCommas: boolean;
+  /** Whatever names the whole table. */
+  title: string;
   /** The text of another column in the same row. */
   beside: (column: string) => string;
   /** Tells the operator of something that had to be assumed. */

@@ -8,8 +8,10 @@ function textUpTo(most: number, tidy: (text: string) => string): PlainKind<strin
   };
 }
 
-/** A name or a title. A line break in one only made it fit its cell. */
-export const phrase = textUpTo(300, (text) => text.replace(/\s*[\n\t]\s*/g, ' '));
+/** A name or a title. A line break or narrow kana in one only made it fit its cell. */
+export const phrase = textUpTo(300, (text) =>
+  text.replace(/\s*[\n\t]\s*/g, ' ').replace(/[ｦ-ﾟ]+/g, (kana) => kana.normalize('NFKC')),
+);
 
 export const prose = textUpTo(30_000, (text) => text);
 

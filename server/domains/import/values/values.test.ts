@@ -122,6 +122,13 @@ test.each([
   ['適性検査Ⅰ・Ⅱ', ['aptitude']],
   ['適性検査1・2', ['aptitude']],
   ['算数', ['other']],
+  ['算理', ['other']],
+  ['国語/算数/理科/社会', ['four']],
+  ['4科・面接', ['four']],
+  ['4科(国100算100社50理50)', ['four']],
+  ['適性検査型(2科)', ['aptitude']],
+  ['適性Ⅰ・Ⅱ・Ⅲ', ['aptitude']],
+  ['国算、国算理社', undefined],
   ['5科', undefined],
 ])('the subjects %s are %s', (text, subjects) => {
   expect(examSubjects.read(text)).toEqual(subjects);

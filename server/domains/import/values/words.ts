@@ -58,10 +58,10 @@ export const sex: PlainKind<Sex | null> = {
 };
 
 export const scale = oneOf<ScoreScale>({
-  yotsuya: '四谷大塚 四谷 四ツ谷大塚 四谷大塚80 四谷80 yotsuya-otsuka',
-  nichinoken: '日能研 日能研R4',
-  shutoken: '首都圏模試 首都圏 首都模試 首都模 首都圏模試センター shutoken-moshi',
-  sapix: 'サピックス サピ',
+  yotsuya: '四谷大塚 四谷 四ツ谷大塚 四谷大塚80 四谷80 合不合 合不合判定テスト Y yotsuya-otsuka',
+  nichinoken: '日能研 日能研R4 N',
+  shutoken: '首都圏模試 首都圏 首都模試 首都模 首都圏模試センター 合判模試 shutoken-moshi',
+  sapix: 'サピックス サピ サピックスオープン S',
 });
 
 export const examSlot = oneOf<ExamSlot>({ am: '午前 午前入試 morning', pm: '午後 午後入試 afternoon' });
@@ -82,7 +82,7 @@ export const eventType: PlainKind<EventType> = {
 
 export const capacityStatus = oneOf<CapacityStatus>({
   available: '受付中 予約受付中 予約可 空きあり 空き有 空き 空席あり 空席 残席あり 残りわずか 残席わずか ○ 〇 ◯ △',
-  full: '満席 満員 空きなし 空席なし キャンセル待ち ×',
+  full: '満席 満員 満員御礼 空きなし 空席なし キャンセル待ち ×',
   cancelled_event: '中止 開催中止 cancelled',
   unknown: '不明 未定 受付前 受付終了 予約不要',
 });
