@@ -42,6 +42,12 @@ export function isBetween(column: AnyPgColumn, least: number, most: number): SQL
   return sql`${column} between ${sql.raw(String(least))} and ${sql.raw(String(most))}`;
 }
 
+/** Refuses a slip such as the year 20270, which no reply could hold. */
+export function hasFourDigitYear(...columns: AnyPgColumn[]): SQL {
+  const checks = columns.map((column) => sql`extract(year from ${column}) between 1000 and 9999`);
+  return sql.join(checks, sql` and `);
+}
+
 export function isNotBlank(column: AnyPgColumn): SQL {
   return sql`btrim(${column}) <> ''`;
 }

@@ -10,7 +10,7 @@ import {
   primaryKey,
   text,
 } from 'drizzle-orm/pg-core';
-import { instant, isNotBlank, isWebUrl, moment, randomId } from '../../core/columns';
+import { hasFourDigitYear, instant, isNotBlank, isWebUrl, moment, randomId } from '../../core/columns';
 import { userReference } from '../profile/model';
 import { schoolReference } from '../school/model';
 
@@ -43,6 +43,7 @@ export const events = pgTable(
     index('events_school').on(event.schoolId, event.startsAt),
     index('events_booking').on(event.bookingOpensAt),
     check('events_title', isNotBlank(event.title)),
+    check('events_years', hasFourDigitYear(event.startsAt, event.endsAt, event.bookingOpensAt, event.bookingClosesAt)),
     check('events_booking_url', isWebUrl(event.bookingUrl)),
     check('events_source_url', isWebUrl(event.sourceUrl)),
   ],

@@ -1,5 +1,5 @@
 import { check, integer, pgTable, text, unique } from 'drizzle-orm/pg-core';
-import { instant, isBetween, isNotBlank, randomId } from '../../core/columns';
+import { hasFourDigitYear, instant, isBetween, isNotBlank, randomId } from '../../core/columns';
 import { schoolReference } from '../school/model';
 
 export const interviews = pgTable(
@@ -17,6 +17,7 @@ export const interviews = pgTable(
   (interview) => [
     unique('interviews_identity').on(interview.schoolId, interview.title, interview.gradYear),
     check('interviews_grad_year', isBetween(interview.gradYear, 1950, 2100)),
+    check('interviews_published_year', hasFourDigitYear(interview.publishedAt)),
     check('interviews_body', isNotBlank(interview.body)),
   ],
 );

@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@kayoeru/contract/language';
-import { DEFAULT_START_TIME, ROLES } from '@kayoeru/contract/profile';
+import { DEFAULT_START_TIME, ROLES, START_TIMES } from '@kayoeru/contract/profile';
 import { type NotNull, sql } from 'drizzle-orm';
 import { type PgUUIDBuilderInitial, boolean, check, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { clockTime, instant } from '../../core/columns';
@@ -31,6 +31,7 @@ export const profiles = pgTable(
     createdAt: instant().notNull().defaultNow(),
   },
   (profile) => [
+    check('profiles_start_time', sql`${profile.schoolStartTime} = any(${sql.raw(`'{${START_TIMES.join()}}'`)})`),
     check('profiles_email', sql`${profile.email} = lower(${profile.email}) and ${profile.email} like '%_@_%'`),
   ],
 );

@@ -12,7 +12,7 @@ import {
   text,
   unique,
 } from 'drizzle-orm/pg-core';
-import { clockTime, isBetween, isInJapan, isNotBlank, isWebUrl, randomId } from '../../core/columns';
+import { clockTime, hasFourDigitYear, isBetween, isInJapan, isNotBlank, isWebUrl, randomId } from '../../core/columns';
 import { prefecture } from '../station/model';
 
 export const schoolType = pgEnum('school_type', SCHOOL_TYPES);
@@ -89,6 +89,12 @@ export const examSessions = pgTable(
     unique('exam_sessions_identity')
       .on(sitting.schoolId, sitting.date, sitting.label, sitting.slot, sitting.sex)
       .nullsNotDistinct(),
+    check('exam_sessions_year', hasFourDigitYear(sitting.date)),
+    check('exam_sessions_label', isNotBlank(sitting.label)),
+    check(
+      'exam_sessions_subjects',
+      sql`cardinality(${sitting.subjects}) > 0 and array_position(${sitting.subjects}, null) is null`,
+    ),
     ...SCORE_SCALES.map((scale) => check(`exam_sessions_${scale}`, isBetween(sitting[scale], 1, 100))),
   ],
 );

@@ -1,0 +1,6 @@
+ALTER TABLE "events" ADD CONSTRAINT "events_years" CHECK (extract(year from "events"."starts_at") between 1000 and 9999 and extract(year from "events"."ends_at") between 1000 and 9999 and extract(year from "events"."booking_opens_at") between 1000 and 9999 and extract(year from "events"."booking_closes_at") between 1000 and 9999);--> statement-breakpoint
+ALTER TABLE "interviews" ADD CONSTRAINT "interviews_published_year" CHECK (extract(year from "interviews"."published_at") between 1000 and 9999);--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_start_time" CHECK ("profiles"."school_start_time" = any('{07:00,07:05,07:10,07:15,07:20,07:25,07:30,07:35,07:40,07:45,07:50,07:55,08:00,08:05,08:10,08:15,08:20,08:25,08:30,08:35,08:40,08:45,08:50,08:55,09:00,09:05,09:10,09:15,09:20,09:25,09:30}'));--> statement-breakpoint
+ALTER TABLE "exam_sessions" ADD CONSTRAINT "exam_sessions_year" CHECK (extract(year from "exam_sessions"."date") between 1000 and 9999);--> statement-breakpoint
+ALTER TABLE "exam_sessions" ADD CONSTRAINT "exam_sessions_label" CHECK (btrim("exam_sessions"."label") <> '');--> statement-breakpoint
+ALTER TABLE "exam_sessions" ADD CONSTRAINT "exam_sessions_subjects" CHECK (cardinality("exam_sessions"."subjects") > 0 and array_position("exam_sessions"."subjects", null) is null);
