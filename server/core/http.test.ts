@@ -81,6 +81,15 @@ test('replies carry security headers, and ask for https only where the site has 
   expect(plain.headers.get('content-security-policy')).not.toContain('upgrade-insecure-requests');
 });
 
+test('a request with no body may name a content type', async () => {
+  const user = await proxied.signIn();
+  const form = { 'content-type': 'application/x-www-form-urlencoded' };
+  const json = { 'content-type': 'application/json' };
+  expect((await user.post('/calendar-subscription', undefined, form)).status).toBe(200);
+  expect((await user.put('/profile', undefined, json)).body.code).toBe('invalid_request');
+  expect((await user.delete('/account', undefined, json)).status).toBe(200);
+});
+
 test('the log names routes and causes, and holds no token or address', async () => {
   const user = await proxied.signIn();
   const link = new URL((await user.post('/calendar-subscription')).body.url);

@@ -55,6 +55,7 @@ export async function createHttpServer({ log, settings }: Context): Promise<Api>
   });
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyToError);
+  acceptEmptyBodies(app);
   hangUpWhenClosing(app);
 
   await app.register(helmet, securityHeaders(settings.PUBLIC_URL));
@@ -68,6 +69,14 @@ export async function createHttpServer({ log, settings }: Context): Promise<Api>
     transform: jsonSchemaTransform,
   });
   return app;
+}
+
+// Scripts name a content type on every request, and Fastify would refuse their DELETE as broken JSON.
+function acceptEmptyBodies(app: Api): void {
+  app.addHook('onRequest', ({ headers }, _reply, done) => {
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
+    done();
+  });
 }
 
 // Closing ends only the connections that are idle at that moment. The rest would be kept alive for a minute.
