@@ -29,7 +29,8 @@ const FULL_DATE = new RegExp(
     String.raw`(?:(?<month>\d\d?) ?(?<mark>[月./ -])|\b(?<monthName>${ENGLISH_MONTHS.join('|')})[a-z]{0,6}\.?) ?(?<date>\d\d?)(?!\d|:\d)(?<unit> ?日)?(?<weekday>${WEEKDAY})?`,
   'giu',
 );
-const MAY_HOLD_DATE = /[\da-z)] ?[月./ -] ?\d|[a-z]\d/i;
+// Far quicker than FULL_DATE at ruling a text out.
+const MONTH_THEN_DAY = /\d ?[月./ -] ?\d|[a-z]\.? ?\d/i;
 const CLOCK = String.raw`\d\d?(?::\d\d|時(?:\d\d?分|半)?)`;
 const LATER_DATE = new RegExp(
   String.raw`(?<joint>(?: ?${CLOCK}(?:～(?:${CLOCK})?)?(?=[ 、,・/]))? ?(?:[、,・/&～–―ー−-]|から|と|および|及び|または)? ?)(?<date>\d\d?)(?!\d|:\d| ?[月/.])(?<unit> ?日(?![間目前後]))?(?<weekday>${WEEKDAY})?`,
@@ -44,7 +45,7 @@ type Parts = Partial<Record<string, string>>;
 /** Every date in a text that `toPlainText` has prepared. */
 export function findDates(text: string, setting: DateSetting): DateMention[] {
   const mentions: DateMention[] = [];
-  if (!MAY_HOLD_DATE.test(text)) return mentions;
+  if (!MONTH_THEN_DAY.test(text)) return mentions;
   FULL_DATE.lastIndex = 0;
   for (let match = FULL_DATE.exec(text); match; match = FULL_DATE.exec(text)) {
     const parts: Parts = match.groups ?? {};

@@ -65,6 +65,11 @@ test.each<[string, TestPage, string]>([
     '<h2>文化祭</h2><p>９／１８（土）</p><h2>学校説明会（第１回）</h2><p>2027.6.12 sat</p><p>定員に達しました</p>',
     'ok',
   ],
+  [
+    'a badge and a countdown in a title',
+    schedule(TALK.replace('|', '満席|'), FESTIVAL.replace('|', '（あと156日）|')),
+    'ok',
+  ],
   ['a redesign as a picture', '<h1>説明会</h1><img src="schedule.png" alt="">', 'unreadable'],
   ['a vanished event', schedule(FESTIVAL), 'ok'],
 ])('%s changes no event and sends nothing', async (name, page, state) => {
@@ -90,6 +95,14 @@ test('a reworded event keeps its id, and each slot keeps its own', async () => {
     [school.first[1]?.id, '見学会', '09:30'],
     [school.first[2]?.id, '見学会', '13:30'],
   ]);
+});
+
+test('a home page that catches up with a move changes nothing more', async () => {
+  const school = await crawledSchool(TALK);
+  await school.publish(`${HOME}<p>6/12(土) 学校説明会</p>`, '/');
+  expect(await school.publish(schedule(TALK.replace('12日', '26日')))).toEqual(['event_changed']);
+  expect(await school.publish(`${HOME}<p>6/26(土) 学校説明会</p>`, '/')).toEqual([]);
+  expect(await school.events()).toMatchObject([{ startsAt: '2027-06-26T14:00:00+09:00' }]);
 });
 
 test('a list that rolls on adds an event and moves none', async () => {

@@ -57,6 +57,26 @@ test.each<[string, Record<string, TestPage>]>([
     },
   ],
   [
+    'a founder’s site',
+    {
+      '/': '<title>学校法人青葉学園</title><a href="/oc">オープンキャンパス</a><a href="/highschool/">青葉中学校・高等学校</a>',
+      '/oc': OTHER,
+      '/highschool/': '<a href="/univ/oc">オープンキャンパス</a><a href="exam/">入試情報</a>',
+      '/univ/oc': OTHER,
+      '/highschool/exam/': '<a href="../e">説明会</a>',
+      '/highschool/e': TALK,
+    },
+  ],
+  [
+    'links that only their pages tell apart',
+    {
+      '/': '<a href="/1">説明会</a><a href="/2">説明会</a><a href="/3">説明会</a>',
+      '/1': `<title>説明会｜高校入試｜青葉中学校・高等学校</title>${OTHER}`,
+      '/2': `<nav class=breadcrumb><a href=/>HOME</a><a href=/h>高校受験をお考えの方</a></nav>${OTHER}`,
+      '/3': `<title>説明会｜中学入試｜青葉高等学校</title>${TALK}`,
+    },
+  ],
+  [
     'a menu for both schools',
     {
       '/': '<a href="/index.html">青葉中学校</a><a href="/senior/e">説明会</a><a href="/junior/e">説明会</a>',

@@ -1,5 +1,5 @@
 import { type Day, dayOf } from '@kayoeru/contract/time';
-import { countBy, sumBy, uniqBy } from 'es-toolkit';
+import { countBy, dropWhile, sumBy, uniqBy } from 'es-toolkit';
 import { toPlainText } from '../../core/japanese-date/plain-text';
 import { daysBetween } from '../../core/japanese-date/year';
 import { type Link, type Reading, resolveLink } from '../page/reading';
@@ -24,8 +24,11 @@ interface ReadPage {
 const NOT_A_PAGE = /\.(?:jpe?g|png|gif|webp|svg|mp4|mov|zip|docx?|xlsx?|pptx?)$|log_?-?in|sign_?-?in/i;
 const JUNIOR_LINK =
   /^.{0,14}(?:中学校?|中等部|中学部|[附付]属中|中高一貫(?:部|コース)?|junior high(?: school)?) ?(?:の?(?:公式|web)?(?:サイト|ホームページ|ページ|トップ|top|hp))?(?:は?こちら|へ)? ?(?:junior ?high(?: ?school)?)?$/i;
+const FOUNDERS_TITLE = /^(?![^\n]*(?:中学|中等))[^\n]*(?:学校法人|学[園院]|大学)/;
 const JUNIOR_PATH = /junior|jhs?\b|\bjr\b|chuu?gaku|middle/i;
-const SENIOR_PATH = /senior|(?<!(?:junior|jr).?)high|\bs?hs\b|kou?kou?\b/i;
+const BOTH_SCHOOLS_LINK = /^.{0,14}中(?:学校?|等部)?[・/ ]?高(?:等学校|等部|校)?$/;
+const OTHER_SCHOOLS_PATH =
+  /senior|(?<!(?:junior|jr).?)high|\bs?hs\b|kou?kou?\b|univ|college|primary|elementary|kinder/i;
 
 /** What speaks for a link as the way to the events, in its text or its path. */
 const EVENT_SIGNS: [points: number, part: 'text' | 'path', sign: RegExp][] = [
@@ -59,7 +62,7 @@ export function findLeads(page: ReadPage, schoolName: string, today: Day): { lea
   const shown = targets.filter((target) => target.kind === 'inline' && (target.isOnSite || reading.links.length <= 3));
   const leads = [
     ...lead(kind, 3, shown),
-    ...(kind === 'news' ? [] : lead('events', 3, eventPages(page, targets))),
+    ...(kind === 'news' ? [] : lead('events', kind === 'home' ? 3 : 5, eventPages(page, targets))),
     ...(kind === 'home' ? [...lead('news', 1, feeds(targets)), ...lead('news', 1, newsLists(page, targets))] : []),
     ...(kind === 'news' ? [] : lead('booking', 2, bookingLists(page, targets, today))),
     ...lead('post', 4, recentPosts(page, today)),
@@ -87,28 +90,29 @@ function juniorSite({ url, reading }: ReadPage, targets: Target[], schoolName: s
     return undefined;
   const leadsUp = ({ isOnSite, path }: Target): boolean =>
     isOnSite && pathname.startsWith(path.replace(/index\.\w+$/, ''));
-  const links = targets.filter(
-    (target) => JUNIOR_LINK.test(target.text) && !leadsUp(target) && !/[・/] ?中学|入試|説明会/.test(target.text),
-  );
+  // From a founder's site, the way leads through the site that the two schools share.
+  const isTheWay = ({ text }: Target): boolean =>
+    (JUNIOR_LINK.test(text) && !/[・/] ?中学|入試|説明会/.test(text)) ||
+    (FOUNDERS_TITLE.test(title) && BOTH_SCHOOLS_LINK.test(text));
+  const links = targets.filter((target) => isTheWay(target) && !leadsUp(target));
   return links.find(({ text }) => text.includes(schoolName)) ?? links.find(({ isOnSite }) => isOnSite) ?? links[0];
 }
 
-function isForHighSchool({ text, path }: Target): boolean {
+function isForOtherSchool({ text, path }: Target): boolean {
   const meantFor = publicOf(text);
-  return isForOthers(meantFor) || (!meantFor && SENIOR_PATH.test(path) && !JUNIOR_PATH.test(path));
+  return isForOthers(meantFor) || (!meantFor && OTHER_SCHOOLS_PATH.test(path) && !JUNIOR_PATH.test(path));
 }
 
 /** Links on the page's own site, those in its own folder or marked as the junior high's first. */
 function ownLinks({ url }: ReadPage, targets: Target[], pointsOf: (target: Target) => number): Target[] {
   const folder = new URL('.', url).pathname;
   const isBelow = ({ path }: Target): boolean => path.startsWith(folder);
+  const isApplicantsSite = (target: Target): boolean =>
+    /受験生|中学入試/.test(target.text) && siteOf(target.url).endsWith(`.${siteOf(url)}`);
   return targets
-    .filter((target) => target.kind === 'anchor' && target.isOnSite)
-    .map((target) => ({
-      target,
-      own: isBelow(target) ? { ...target, path: target.path.slice(folder.length - 1) } : target,
-    }))
-    .filter(({ own }) => !isForHighSchool(own) && pointsOf(own) > 0)
+    .filter((target) => target.kind === 'anchor' && (target.isOnSite || isApplicantsSite(target)))
+    .map((target) => ({ target, own: { ...target, path: withoutSharedFolders(target.path, folder) } }))
+    .filter(({ own }) => !isForOtherSchool(own) && pointsOf(own) > 0)
     .map(({ target, own }) => ({
       target,
       points:
@@ -116,6 +120,12 @@ function ownLinks({ url }: ReadPage, targets: Target[], pointsOf: (target: Targe
     }))
     .sort((a, b) => b.points - a.points)
     .map(({ target }) => target);
+}
+
+/** The folders that a page is in, such as /highschool/, say nothing about its links. */
+function withoutSharedFolders(path: string, folder: string): string {
+  const shared = folder.split('/');
+  return `/${dropWhile(path.split('/'), (name, depth) => name === shared[depth]).join('/')}`;
 }
 
 function eventPages(page: ReadPage, targets: Target[]): Target[] {

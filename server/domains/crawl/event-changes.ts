@@ -1,4 +1,5 @@
 import { type Day, hasTime } from '@kayoeru/contract/time';
+import { omitBy } from 'es-toolkit';
 import { EVENT_FIELDS, type EventValues, type FoundEvent } from '../page/reading';
 import { isUnknown, titleKey } from '../page/same-event';
 import { addressKey } from './address';
@@ -46,7 +47,12 @@ export function additionsTo(stored: EventValues, found: FoundEvent, saidElsewher
 }
 
 /** Applies changes, and drops what they make stale. */
-export function applyChanges(values: EventValues, changes: Changes): EventValues {
+export function applyChanges(values: EventValues, given: Changes): EventValues {
+  // A summary that catches up with a move does not take away the time that the schedule gave.
+  const changes = omitBy(
+    given,
+    (value, field) => field.endsWith('At') && Boolean(value && values[field]?.startsWith(`${value}T`)),
+  );
   const changed = { ...values, ...changes };
   const isEndStale =
     dayOfEvent(changed) !== dayOfEvent(values) || (changed.endsAt !== null && changed.endsAt < changed.startsAt);

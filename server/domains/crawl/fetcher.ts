@@ -10,7 +10,7 @@ import { FetchFailure, type Reply, type RequestRules, request } from './request'
 
 type Validators = Pick<SitePage, 'etag' | 'lastModified'>;
 
-export interface Fetched extends Validators {
+interface Fetched extends Validators {
   /** After any redirects. */
   url: string;
   bytes: Buffer;

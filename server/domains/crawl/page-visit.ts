@@ -12,7 +12,7 @@ export interface PageVisit {
   content: Pick<Reading, 'events' | 'news'> | null;
 }
 
-export interface PageCircumstances {
+interface PageCircumstances {
   fetch: Fetcher;
   now: Date;
   schoolName: string;

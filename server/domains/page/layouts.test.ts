@@ -97,6 +97,11 @@ test.each<[string, string, string[]]>([
     ['05-08 10:00 入試問題説明会 | opens 04-08', '06-12 14:00 入試問題説明会 | opens 05-12'],
   ],
   [
+    'rows with two days in a cell',
+    `<table><tr><th>区分<th>月日<th>内容<tr><td>中学<td>9/11(土)<br>9/12(日)<td>文化祭<tr><td>高校<td>10/2(土)<br>10/9(土)<td>説明会</table>`,
+    ['09-11 文化祭', '09-12 文化祭'],
+  ],
+  [
     'clubs that are booked apart',
     `<h2>部活動体験会</h2><table><tr><th>部活動<th>実施日<th>状況<tr><td>野球部<td>6/19(土)<td>満席<tr><td>科学部<td>6/19(土)<td>受付中</table>`,
     ['06-19 部活動体験会 野球部 | is full', '06-19 部活動体験会 科学部 | is available'],

@@ -7,7 +7,7 @@ export interface Line {
   text: string;
   written: string;
   links: readonly Link[];
-  /** Set on a heading. The page's title is 0, and `h1` is 1. */
+  /** Set on a heading. The site's section is -1, the page's title 0, and `h1` is 1. */
   rank: number | undefined;
   /** A `term` heads a table's cell or a definition. A `tag` is a badge or a category. */
   role: 'term' | 'tag' | undefined;

@@ -4,7 +4,7 @@ import { type PageSetting, type Reading, UnreadablePage } from './reading';
 
 export const LARGEST_PAGE_BYTES = 10 * 1024 * 1024;
 
-export interface PageOptions extends PageSetting {
+interface PageOptions extends PageSetting {
   /** From the Content-Type header. */
   charset?: string;
   /** Confines the reading of HTML to what this CSS selector matches. */

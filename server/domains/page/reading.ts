@@ -53,7 +53,7 @@ export interface Reading extends EventReading {
   links: Link[];
   /** What the links are relative to, where that is not the page's own address. */
   baseUrl?: string;
-  /** Its title and its first lines. */
+  /** Its title and, after a line break, its first words. */
   title?: string;
   isBlank?: boolean;
   /** The page shows its schedule as a picture. */

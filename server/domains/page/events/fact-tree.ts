@@ -3,9 +3,8 @@ import { type Field, fieldOfLabel } from '../wording/labels';
 import { namesEvent } from '../wording/names';
 import { readSeats } from '../wording/seats';
 import { IS_BOOKING } from './booking-link';
-import { type Fact, NAME_RANK, ROUND_RANK, groupOf, isDated, rankOf } from './facts';
+import { type Fact, NAME_RANK, ROUND_RANK, type SentenceSetting, groupOf, isDated, rankOf } from './facts';
 import { keepTogether, readLine } from './line';
-import type { SentenceSetting } from './sentence';
 import { bindToSlots } from './slots';
 
 /** Reads blocks into facts. A label's field holds for the block after it or, if it is a heading, up to the next one. */

@@ -1,8 +1,16 @@
 import type { ClockTime, Day } from '@kayoeru/contract/time';
+import type { DateSetting } from '../../../core/japanese-date/year';
 import { PUBLICS, type Public } from '../wording/audience';
 import type { BookingWords } from '../wording/booking';
 import type { Name } from '../wording/names';
 import type { Seats } from '../wording/seats';
+
+/** What the lines so far have settled. */
+export interface SentenceSetting extends DateSetting {
+  /** 6月 */
+  month?: string;
+  doubts: Set<string>;
+}
 
 /** What a page says about an event, apart from its name and day. */
 export interface Details extends BookingWords {

@@ -14,7 +14,7 @@ import {
 } from './facts';
 import { carryDate, carryNames, withoutOtherItems } from './neighbours';
 import { type Scope, enter, shared, withDetails } from './scope';
-import { shareOut, withoutLocal } from './share';
+import { MOST_DATES_OF_ONE_ENTRY, shareOut, withoutLocal } from './share';
 
 /** A date with all that the page says about it. */
 export interface Entry {
@@ -90,7 +90,7 @@ function datesComeFirst(facts: Fact[], rank: number, scope: Scope): boolean {
     .map((fact) => {
       if (fact.kind === 'heading') return fact.rank === rank ? 'H' : '';
       if (!isDated(fact)) return '';
-      return rankOf(fact) > Math.max(rank, NAME_RANK) && dateCountOf(fact) <= MOST_DATES_BEFORE_NAME ? 'D' : 'X';
+      return rankOf(fact) > Math.max(rank, NAME_RANK) && dateCountOf(fact) <= MOST_DATES_OF_ONE_ENTRY ? 'D' : 'X';
     })
     .join('');
   const namesNothing = !facts.some(
@@ -100,8 +100,6 @@ function datesComeFirst(facts: Fact[], rank: number, scope: Scope): boolean {
   if (/^D+H+$/.test(order)) return rank >= NAME_RANK || (!isSubheading && order.endsWith('DH'));
   return order.startsWith('D') && order.endsWith('DH') && !order.includes('X');
 }
-
-const MOST_DATES_BEFORE_NAME = 4;
 
 function cutAtDates(facts: Fact[], rank: number): Section[] {
   let section: Section = { body: [] };

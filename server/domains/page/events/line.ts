@@ -3,8 +3,18 @@ import { findSchoolYear, schoolYearOf } from '../../../core/japanese-date/year';
 import { type Line, STYLED_RANK } from '../outline';
 import { type Field, splitAtLabels } from '../wording/labels';
 import { WEB_ADDRESS, findBookingLink } from './booking-link';
-import { type Details, type Fact, NAME_RANK, ROUND_RANK, detailsOf, factsOf, groupOf, isDated } from './facts';
-import { type SentenceSetting, readSentence } from './sentence';
+import {
+  type Details,
+  type Fact,
+  NAME_RANK,
+  ROUND_RANK,
+  type SentenceSetting,
+  detailsOf,
+  factsOf,
+  groupOf,
+  isDated,
+} from './facts';
+import { readSentence } from './sentence';
 import { bindToSlots } from './slots';
 
 const SENTENCE_END =
@@ -58,6 +68,7 @@ function isAllOneLink({ links, written }: Line): boolean {
 function withMonth(text: string, setting: SentenceSetting): string {
   const [, month, day] = /^(?:(?:20\d\d年 ?)?(\d\d?月)|(\d\d?日? ?\([日月火水木金土]))/.exec(text) ?? [];
   setting.month = month ?? setting.month;
+  if (month) return text.replace(/月 ?: ?(?=\d\d?[日(])/, '月');
   return day ? (setting.month ?? '') + text : text;
 }
 

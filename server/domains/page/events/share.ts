@@ -1,10 +1,21 @@
-import { omit } from 'es-toolkit';
-import { type DaysFact, type Details, type Fact, type GroupFact, dateCountOf, detailsOf, isDated } from './facts';
+import { omit, pick } from 'es-toolkit';
+import {
+  type DaysFact,
+  type Details,
+  type Fact,
+  type GroupFact,
+  dateCountOf,
+  detailsOf,
+  isDated,
+  rankOf,
+} from './facts';
 
 type Key = keyof Details;
 
 /** These are true of one entry only. Beside a whole list they are a banner, a legend or a row of tabs. */
 const LOCAL_DETAILS: Key[] = ['seats', 'meantFor', 'topic', 'movedFrom', 'part'];
+
+export const MOST_DATES_OF_ONE_ENTRY = 4;
 
 export function withoutLocal(details: Details): Details {
   return omit(details, LOCAL_DETAILS);
@@ -21,7 +32,10 @@ export function shareOut(facts: readonly Fact[]): { fact: DaysFact | GroupFact; 
   const shares = dated.length === 1 ? [detailsOf(facts)] : shareAmong(gaps.map(detailsOf));
   return dated.map((fact, index) => {
     const details = shares[index] ?? {};
-    return { fact, details: dateCountOf(fact) > 1 ? { ...withoutLocal(details), ...captionOf(gaps[index]) } : details };
+    if (dateCountOf(fact) === 1) return { fact, details };
+    const isOneEntry = dated.length === 1 && dateCountOf(fact) <= MOST_DATES_OF_ONE_ENTRY && rankOf(fact) === Infinity;
+    const own = isOneEntry ? pick(details, ['topic', 'meantFor']) : captionOf(gaps[index]);
+    return { fact, details: { ...withoutLocal(details), ...own } };
   });
 }
 

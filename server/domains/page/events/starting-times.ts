@@ -29,6 +29,7 @@ export function startingTimes(text: string, times: TimeMention[], runs: DateRun[
       (next ? next.from > time.from : time.until === null && after.trim() !== '終了');
     const isOfOtherDate = runs.some((run) => run.meaning !== 'held' && run.start <= time.start && time.end <= run.end);
     const isReplaced = next !== undefined && /[→⇒]/.test(after);
-    return !(isLabelled || isWordTaken || isOfOtherDate || isReplaced || EARLIER_DAY.test(before));
+    const endsPeriod = runs.some(({ dates: [first, last] }) => first?.time && last?.endsRange && last.time === time);
+    return !(isLabelled || isWordTaken || isOfOtherDate || endsPeriod || isReplaced || EARLIER_DAY.test(before));
   });
 }

@@ -32,7 +32,8 @@ export function readValue({ text, field }: Clause, isBesideDate: boolean): Fact[
 
 function isTitle({ kind, text }: Name, isStated: boolean): boolean {
   if (kind === 'event') return isStated || !/、|あり$|同時|併催/.test(text);
-  return isStated && (kind === 'unrelated' || (kind === 'activity' && !/、|あり|付き|可$|^\(/.test(text)));
+  if (kind === 'unrelated') return isStated || /^(?:入学試験|入試)(?:日程|概要)?$/.test(text);
+  return isStated && kind === 'activity' && !/、|あり|付き|可$|^\(/.test(text);
 }
 
 function readVerbatim(field: 'venue' | 'audience', text: string): Details {

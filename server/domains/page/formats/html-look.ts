@@ -35,11 +35,15 @@ const NAMES: [Look, string][] = [
 ];
 const LOOK_BY_NAME = new Map(NAMES.flatMap(([look, names]) => names.split(' ').map((name) => [name, look] as const)));
 
+const BREADCRUMB = /bread_?-?crumb|pankuzu|topic_?-?path/i;
+
+export function isBreadcrumb({ name, attribs }: Element): boolean {
+  return name !== 'li' && name !== 'body' && BREADCRUMB.test((attribs.class ?? '') + (attribs.id ?? ''));
+}
+
 const CLASSES: [Look | 'panel', RegExp][] = [
-  [
-    'hidden',
-    /bread_?-?crumb|pankuzu|topic_?-?path|(?:^| )(?:g|global[_-]?)navi?(?: |$)|(?:^| )(?:l-|site-)?footer(?: |$)/i,
-  ],
+  ['hidden', BREADCRUMB],
+  ['hidden', /(?:^| )(?:g|global[_-]?)navi?(?: |$)|(?:^| )(?:l-|site-)?footer(?: |$)/i],
   ['title', /(?:title|ttl|tit|heading|headline|midashi|event[_-]*name)\d*(?: |$)/i],
   ['tag', /(?:^|[ _-])(?:cat|cate|category|term|tag|label|badge|icon?|new|status)(?:[_-]?\d+)?(?: |$)/i],
   ['news', /(?:^|[ _-])(?:news|topics|whatsnew)(?:[_-]*(?:list|area|box|wrap|section))?(?: |$)/i],

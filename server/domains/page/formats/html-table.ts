@@ -1,7 +1,8 @@
 import { type AnyNode, type Element, isTag } from 'domhandler';
 import { clamp } from 'es-toolkit';
 import { type Block, linesOf } from '../outline';
-import { type Cell, type Grid, readGrid } from './grid';
+import { readGrid } from './grid';
+import type { Cell, Grid } from './grid-cell';
 import { lookOf } from './html-look';
 
 const WIDEST_SPAN = 40;

@@ -1,15 +1,17 @@
 import { load } from 'cheerio';
 import { type AnyNode, type Element, isTag, isText } from 'domhandler';
-import { textContent } from 'domutils';
+import { findAll, textContent } from 'domutils';
 import { adapter } from 'parse5-htmlparser2-tree-adapter';
 import { readEvents } from '../events/read-events';
 import { type Block, lineOf, linesOf, textOf } from '../outline';
 import { splitOffPosts } from '../posts';
 import { type Link, type PageSetting, type Reading, UnreadablePage, resolveLink } from '../reading';
 import { combineReadings } from '../same-event';
+import { isBreadcrumb } from './html-look';
 import { outlineOf } from './html-outline';
 import { readJsonLd } from './json-ld';
 
+const HIGH_SCHOOL_SECTION = /^\s*(?:高校|高等学校|高等部)[^中]*$/;
 const PICTURED_SCHEDULE = /日程|予定表|スケジュール|説明会|schedule|nittei|setsumeikai/i;
 
 export function readHtml(html: string, page: PageSetting, selector?: string): Reading {
@@ -26,15 +28,17 @@ export function readHtml(html: string, page: PageSetting, selector?: string): Re
   const setting = { ...page, url: (base && page.url && resolveLink(base, page.url)) || page.url };
 
   const fullTitle = textContent(named('title').slice(0, 1));
-  // The rest of a title is the name of the site.
-  const [title = ''] = fullTitle.split(/[|｜]| [-–—:] /);
+  // After its own title come the sections that a page is in, and last the name of the site.
+  const [title = '', ...sections] = fullTitle.split(/[|｜]| [-–—:] /);
+  const trail = [...sections.slice(0, -1), ...stepsOf(elements.find(isBreadcrumb))];
+  const isHighSchools = trail.some((step) => HIGH_SCHOOL_SECTION.test(step));
   const body = outlineOf(chosen);
   const { posts, rest } = splitOffPosts([lineOf(title, { rank: 0 }), ...body], setting);
   const scripts = named('script').filter(({ attribs }) => attribs.type === 'application/ld+json');
   return {
     ...combineReadings([
       ...scripts.flatMap((script) => readJsonLd(textContent(script), setting)),
-      readEvents(rest, setting),
+      readEvents(isHighSchools ? [lineOf('高校', { rank: -1 }), ...rest] : rest, setting),
       ...posts.flatMap((post) =>
         post.body ? readEvents(post.body, { ...setting, seenOn: post.news.publishedAt }) : [],
       ),
@@ -42,7 +46,7 @@ export function readHtml(html: string, page: PageSetting, selector?: string): Re
     news: posts.map(({ news }) => news),
     links,
     baseUrl: setting.url,
-    title: `${fullTitle} ${textOf(linesOf(body).slice(0, 2))}`,
+    title: `${fullTitle.trim()}\n${textOf(linesOf(body).slice(0, 2))}`,
     isBlank: body.length === 0 && links.length === 0,
     hasPicturedSchedule: named('img').some(isPicturedSchedule),
   };
@@ -82,9 +86,16 @@ function collect(nodes: AnyNode[], links: Link[], others: Element[]): void {
     if (!isTag(node)) continue;
     const link = LINKING.has(node.name) ? linkOf(node) : null;
     if (link) links.push(link);
-    else if (ABOUT_THE_PAGE.has(node.name)) others.push(node);
+    else if (ABOUT_THE_PAGE.has(node.name) || isBreadcrumb(node)) others.push(node);
     collect(node.children, links, others);
   }
+}
+
+/** The sections in a breadcrumb, after the home page. */
+function stepsOf(breadcrumb: Element | undefined): string[] {
+  return findAll(({ name }) => name === 'a', breadcrumb?.children ?? [])
+    .slice(1)
+    .map((link) => textContent(link));
 }
 
 function linkOf({ name, attribs, children }: Element): Link | null {

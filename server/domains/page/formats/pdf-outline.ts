@@ -1,6 +1,7 @@
 import { minBy } from 'es-toolkit';
 import { type Block, lineOf } from '../outline';
-import { type Cell, isHeaderRow, readGrid } from './grid';
+import { isHeaderRow, readGrid } from './grid';
+import type { Cell } from './grid-cell';
 
 /** A stretch of text and its place on the sheet, in points. */
 export interface Piece {

@@ -10,7 +10,7 @@ import { WEEKDAYS, type WrittenDate, settleDay } from '../../../core/japanese-da
 import { BOOKING_WORD, DEADLINE_WORD } from './labels';
 
 /** When booking opens or closes, which may depend on the event's day. */
-export type BookingTime = (eventDay: Day) => Moment | null;
+type BookingTime = (eventDay: Day) => Moment | null;
 
 export interface BookingWords {
   opens?: BookingTime;
