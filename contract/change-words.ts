@@ -37,12 +37,30 @@ const CAPACITY_NEWS: Record<CapacityStatus | 'reopened' | 'reinstated', Localize
 
 const MOMENT_FIELDS = new Set<ChangedField>(['startsAt', 'endsAt', 'bookingOpensAt', 'bookingClosesAt']);
 
-/** One change as a parent would say it, in an event's history and in a notification alike. */
-export function describeChange(change: Change, language: Language): string {
+/** Changes made together as a parent would say them, in an event's history and in a notification alike. */
+export function describeChanges(changes: readonly Change[], language: Language): string[] {
+  const start = changes.find(({ field }) => field === 'startsAt');
+  return changes
+    .filter((change) => !(change.field === 'endsAt' && start && onlyFollows(change, start)))
+    .map((change) => describeChange(change, language));
+}
+
+/** An end that keeps its time and goes to the start's new day is no news of its own. */
+function onlyFollows(end: Change, start: Change): boolean {
+  const daysOf = ({ oldValue, newValue }: Change): string => [oldValue, newValue].map((at) => at && dayOf(at)).join();
+  return keeps(timeOf, end) && daysOf(end) === daysOf(start);
+}
+
+function keeps(part: (moment: string) => string, { oldValue, newValue }: Change): boolean {
+  return !!oldValue && !!newValue && [oldValue, newValue].every(hasTime) && part(oldValue) === part(newValue);
+}
+
+function describeChange(change: Change, language: Language): string {
   if (change.field === 'capacityStatus') return capacityNews(change)[language];
 
   const say = (text: Localized): string => text[language];
-  const field = say(FIELD_NAMES[change.field]);
+  const isNewDay = change.field === 'startsAt' && keeps(timeOf, change);
+  const field = say(isNewDay ? { ja: '開催日', en: 'Date' } : FIELD_NAMES[change.field]);
   const [before, after] = valueWords(change, language);
   if (!after) return say({ ja: `「${field}」の掲載がなくなりました`, en: `${field} no longer given` });
   if (change.field === 'bookingUrl') {
@@ -61,12 +79,12 @@ function capacityNews({ oldValue, newValue }: Change): Localized {
   return CAPACITY_NEWS[CapacityStatus.catch('unknown').parse(newValue)];
 }
 
-function valueWords({ field, oldValue, newValue }: Change, language: Language): (string | null)[] {
+function valueWords(change: Change, language: Language): (string | null)[] {
+  const { field, oldValue, newValue } = change;
   const both = (write: (value: string) => string): (string | null)[] =>
     [oldValue, newValue].map((value) => value && write(value));
   if (field === 'type') return both((type) => EVENT_TYPE_NAMES[EventType.catch('other').parse(type)][language]);
   if (!MOMENT_FIELDS.has(field)) return [oldValue, newValue];
-  const isWithinDay =
-    oldValue && newValue && [oldValue, newValue].every(hasTime) && dayOf(oldValue) === dayOf(newValue);
-  return both(isWithinDay ? timeOf : FORMATS[language].moment);
+  if (keeps(dayOf, change)) return both(timeOf);
+  return both(FORMATS[language][keeps(timeOf, change) ? 'day' : 'moment']);
 }

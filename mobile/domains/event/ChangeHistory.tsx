@@ -1,4 +1,4 @@
-import { describeChange } from '@kayoeru/contract/change-words';
+import { describeChanges } from '@kayoeru/contract/change-words';
 import { CapacityStatus, type EventChange } from '@kayoeru/contract/event';
 import { timeOf } from '@kayoeru/contract/time';
 import { groupBy } from 'es-toolkit/array';
@@ -18,10 +18,10 @@ export function ChangeHistory({ changes }: { changes: readonly EventChange[] }):
       {changes.length === 0 && <NothingYet message={t('none')} />}
       {Object.entries(groupBy(changes, ({ detectedAt }) => detectedAt)).map(([detectedAt, together]) => (
         <TimedEntry key={detectedAt} when={shortDay(detectedAt)} tint={tintOfChanges(together)}>
-          <Card padding="md">
-            {together.map((change) => (
-              <Text key={change.id} bold>
-                {describeChange(change, language)}
+          <Card padding="md" gap="xs">
+            {describeChanges(together, language).map((words, place) => (
+              <Text key={place} variant="small" bold>
+                {words}
               </Text>
             ))}
             <Text variant="caption" tone="muted">

@@ -40,7 +40,7 @@ test('a change says what changed, in the language that the user now reads', asyn
   await user.put('/profile', { language: 'ja' });
   expect(await bellOf(user)).toMatchObject([
     {
-      title: '月見坂：イベントの内容が変わりました',
+      title: '月見坂：イベント内容の変更',
       body: '学校説明会・5月23日（土）09:30\n開始 10:00 → 09:30\n会場 講堂 → 体育館',
     },
   ]);

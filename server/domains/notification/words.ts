@@ -1,4 +1,4 @@
-import { type Change, describeChange } from '@kayoeru/contract/change-words';
+import { type Change, describeChanges } from '@kayoeru/contract/change-words';
 import type { SchoolEvent } from '@kayoeru/contract/event';
 import { FORMATS } from '@kayoeru/contract/format';
 import type { Language, Localized } from '@kayoeru/contract/language';
@@ -61,7 +61,7 @@ function headlineOf(facts: Facts): Localized {
     case 'event_changed':
       return isCalledOff(facts.changes)
         ? { ja: 'イベントが中止になりました', en: 'an event is called off' }
-        : { ja: 'イベントの内容が変わりました', en: 'an event has changed' };
+        : { ja: 'イベント内容の変更', en: 'an event has changed' };
     case 'digest':
       return {
         ja: `今朝の学校ニュース（${facts.count}件）`,
@@ -77,5 +77,5 @@ function detailsOf(facts: EventFacts, language: Language): string[] {
     return [{ ja: `ほか${facts.count - 1}件`, en: `and ${facts.count - 1} more` }[language]];
   }
   if (facts.kind !== 'event_changed' || isCalledOff(facts.changes)) return [];
-  return facts.changes.map((change) => describeChange(change, language));
+  return describeChanges(facts.changes, language);
 }
