@@ -1,9 +1,11 @@
 import { fileURLToPath } from 'node:url';
 import { dayOf, timeOf } from '@kayoeru/contract/time';
 import type { Context } from '@kayoeru/server/core/context';
+import { eventPrefs, events } from '@kayoeru/server/domains/event/model';
 import { favorites } from '@kayoeru/server/domains/favorite/model';
-import { desc, max, min } from 'drizzle-orm';
+import { and, desc, eq, max, min } from 'drizzle-orm';
 import { Eta } from 'eta';
+import { eventRowOf } from '../sample/events';
 import { SAMPLE_SCHOOLS } from '../sample/schools';
 import type { SampleSites } from '../server/sample-sites';
 import type { Mailbox } from '../stand-ins/mailbox';
@@ -31,6 +33,11 @@ export async function renderEvents({ db, clock }: Context, sites: SampleSites): 
     .from(favorites)
     .groupBy(favorites.schoolId)
     .orderBy(desc(max(favorites.createdAt)), min(favorites.position));
+  const booked = await db
+    .select({ url: events.bookingUrl })
+    .from(events)
+    .innerJoin(eventPrefs, and(eq(eventPrefs.eventId, events.id), eventPrefs.booked));
+  const setting = { now: clock.now(), siteOf: sites.urlOf };
   const schools = followed
     .flatMap(({ id }) => SAMPLE_SCHOOLS.filter((school) => school.id === id))
     .map(({ id, name }) => ({
@@ -39,11 +46,12 @@ export async function renderEvents({ db, clock }: Context, sites: SampleSites): 
       site: sites.urlOf(id),
       events: sites
         .eventsAt(id)
-        .filter(({ bookingClosesAt }) => bookingClosesAt >= dayOf(clock.now()))
+        .filter(({ bookingClosesAt }) => bookingClosesAt >= dayOf(setting.now))
         .map((event) => ({
           ...event,
           when: `${days.format(new Date(event.startsAt))}, ${timeOf(event.startsAt)}`,
           seats: SEAT_WORDS[event.capacityStatus],
+          isBooked: booked.some(({ url }) => url === eventRowOf(id, event, setting).bookingUrl),
         })),
     }));
   return templates.render('events', { schools });
