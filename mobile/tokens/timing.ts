@@ -4,5 +4,6 @@ export const timing = {
   steady: 250,
   /** After this long, a wait gets a spinner. */
   slow: 1000,
-  toast: 6000,
+  toast: 4000,
+  toastWithAction: 6000,
 } as const;

@@ -16,7 +16,10 @@ export function ToastBar({ message, action, onDismiss }: Toast & { onDismiss: ()
   }
   return (
     <SchemeContext value={opposite}>
-      <Rise aria-live="polite" style={[styles.toast, { backgroundColor: PALETTES[opposite].fill }]}>
+      <Rise
+        aria-live="polite"
+        style={[styles.toast, !action && styles.passive, { backgroundColor: PALETTES[opposite].fill }]}
+      >
         <Text variant="small" grow style={styles.message}>
           {message}
         </Text>
@@ -40,5 +43,6 @@ const styles = StyleSheet.create({
     borderRadius: corner.tile,
     boxShadow: shadow.floating,
   },
+  passive: { pointerEvents: 'none' },
   message: { paddingVertical: space.md },
 });

@@ -11,7 +11,8 @@ export function ToastHost(): ReactNode {
   const toast = useToast();
   // Paper's own timer would not start again for a toast that replaces another.
   useEffect(() => {
-    const timer = toast ? setTimeout(dismiss, timing.toast) : undefined;
+    if (!toast) return undefined;
+    const timer = setTimeout(dismiss, toast.action ? timing.toastWithAction : timing.toast);
     return () => clearTimeout(timer);
   }, [toast]);
 

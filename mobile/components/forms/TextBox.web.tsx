@@ -34,5 +34,5 @@ const useStyles = themedStyles((palette) => ({
     color: palette.text,
     backgroundColor: palette.surface,
   },
-  invalid: { borderColor: palette.danger, outlineColor: palette.danger },
+  invalid: { borderColor: palette.danger },
 }));

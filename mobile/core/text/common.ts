@@ -13,10 +13,10 @@ export const useCommonText = defineTexts({
   loading: { ja: '読み込み中', en: 'Loading' },
   unknown: { ja: '不明', en: 'Unknown' },
   estimate: { ja: '目安', en: 'estimate' },
-  offline: { ja: 'オフラインです。接続してからもう一度お試しください。', en: 'Offline — try again when connected.' },
+  offline: { ja: 'オフラインです。接続後にもう一度お試しください。', en: 'Offline — try again when connected.' },
   noConnection: { ja: '接続できません', en: 'No connection' },
   showingSaved: {
-    ja: 'オフラインのため、保存済みの内容を表示しています',
+    ja: 'オフライン：保存済みの内容を表示中',
     en: 'Offline. Showing what is saved on this device.',
   },
   timedOut: {
