@@ -102,6 +102,26 @@ test.each<[string, string, string[]]>([
     ['09-11 文化祭', '09-12 文化祭'],
   ],
   [
+    'a date spread over cells with no headers',
+    `<table><tr><td>学校説明会<td>6月<td>12日<td>（土）<td>13時30分～</table>`,
+    ['06-12 13:30 学校説明会'],
+  ],
+  [
+    'a badge before a title that repeats the day',
+    `<li><span>満席</span><h2>合同説明会（5/15）</h2><p>開催日：2027/05/15 ＠青葉学院高等部</p></li>`,
+    ['05-15 合同説明会 | at 青葉学院高等部 | is full'],
+  ],
+  [
+    'fees under a passing mention',
+    `<p>特待生制度は学校説明会でご説明します。<table><tr><th>第1期<td>4月27日</table>`,
+    [],
+  ],
+  [
+    'rows that begin with their state',
+    `<table><tr><td>受付終了<td>5/8(土)<td>見学会<tr><td><td>6/12(土)<td>学校説明会</table>`,
+    ['05-08 見学会 | is full', '06-12 学校説明会'],
+  ],
+  [
     'clubs that are booked apart',
     `<h2>部活動体験会</h2><table><tr><th>部活動<th>実施日<th>状況<tr><td>野球部<td>6/19(土)<td>満席<tr><td>科学部<td>6/19(土)<td>受付中</table>`,
     ['06-19 部活動体験会 野球部 | is full', '06-19 部活動体験会 科学部 | is available'],

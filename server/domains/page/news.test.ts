@@ -50,7 +50,7 @@ test.each([
   ],
   [
     'cards with the year after the day',
-    `<a href=/n/2><p>04.10 2027</p><p>第１回学校説明会の予約を開始しました</p></a><a href=/n/1><p>04.08 2027</p><p>入学式</p></a>`,
+    `<a href=/n/2><p>04.10 2027</p><p>第１回学校説明会の予約を開始しました</p></a><a href=/n/1><p>4月 8, 2027</p><p>入学式</p></a>`,
   ],
 ])('news as %s', async (_, html) => {
   expect(await newsOn(html)).toEqual(ITEMS);

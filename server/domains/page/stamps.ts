@@ -20,8 +20,8 @@ export interface Stamp {
 export type Stamps = Map<Block, Stamp[]>;
 
 export const MAY_HOLD_DATE = /\d ?[月./-] ?\d/;
-const MAY_BE_STAMP = /\d\d[年./-] ?\d\d?[月./-]|[和R] ?\d|\d 20\d\d$|投稿日/;
-const YEAR_LAST = /^(\d\d?[./]\d\d?) (20\d\d)$/;
+const MAY_BE_STAMP = /\d\d[年./-] ?\d\d?[月./-]|[和R] ?\d|\d,? 20\d\d$|投稿日/;
+const YEAR_LAST = /^(\d\d?)(?:[./]|月 )(\d\d?),? (20\d\d)$/;
 const DOTTED_DAY = /^(\d\d)\.(\d\d)(?= |$)/;
 const EVENT_LABEL = /開催|実施|日 ?[時程]|期|予約|申|受付|締|変更/;
 const BEFORE_STAMP = /(?:(?:投稿|掲載|公開)日時? ?:?)? ?[([【]?$/;
@@ -65,7 +65,7 @@ function headingOf(block: Block): Line | undefined {
 
 function stampOf(line: Line, isAmongNews: boolean, seenOn: Day): Stamp | null {
   if (!(isAmongNews ? MAY_HOLD_DATE : MAY_BE_STAMP).test(line.text)) return null;
-  const text = line.text.replace(YEAR_LAST, '$2.$1').replace(DOTTED_DAY, '$1/$2');
+  const text = line.text.replace(YEAR_LAST, '$3.$1.$2').replace(DOTTED_DAY, '$1/$2');
   const dates = findDates(text, { seenOn, looksBack: true });
   const date = [dates[0], dates.at(-1)].find((each) => each && standsApart(each, text));
   if (!date?.day || date.day > seenOn) return null;

@@ -1,3 +1,4 @@
+import type { Day } from '@kayoeru/contract/time';
 import { pick, sumBy } from 'es-toolkit';
 import { isForOthers } from '../wording/audience';
 import {
@@ -43,7 +44,7 @@ export function gather(all: Fact[], scope: Scope, found: Gathered): void {
 
   const sections = datesComeFirst(facts, rank, scope) ? cutAtDates(facts, rank) : cutAtHeadings(facts, rank);
   const dated = sections.filter(({ body }) => body.some(isDated));
-  const general = generalDetails(sections, sumBy(facts, dateCountOf));
+  const general = generalDetails(sections, areOfOneEntry(facts));
   const common = withDetails(dated.length > 1 ? shared(scope) : scope, general);
   for (const { heading, body } of sections) {
     const outer = body.some(isDated) ? common : { ...scope, details: {} };
@@ -52,8 +53,19 @@ export function gather(all: Fact[], scope: Scope, found: Gathered): void {
   }
 }
 
+/** An entry may give its day twice: in its title, and under a label. */
+function areOfOneEntry(facts: Fact[]): boolean {
+  const count = sumBy(facts, dateCountOf);
+  return count === 1 || (count === 2 && new Set(facts.flatMap(daysIn)).size === 1);
+}
+
+function daysIn(fact: Fact): Day[] {
+  if (fact.kind === 'group') return fact.facts.flatMap(daysIn);
+  return fact.kind === 'days' ? fact.days : [];
+}
+
 /** What the parts with neither a date nor an event's name, such as お申し込みについて, say for all the others. */
-function generalDetails(sections: Section[], dateCount: number): Details {
+function generalDetails(sections: Section[], isOneEntry: boolean): Details {
   const general: Details = {};
   for (const [index, { heading, body }] of sections.entries()) {
     const isNamed = heading?.details.round ?? (heading?.name && heading.name.kind !== 'unknown');
@@ -61,7 +73,7 @@ function generalDetails(sections: Section[], dateCount: number): Details {
     const firstHeading = body.findIndex(({ kind }) => kind === 'heading');
     const details = detailsOf(firstHeading < 0 ? body : body.slice(0, firstHeading));
     if (index > 0) Object.assign(general, { ...pick(details, GENERAL_DETAILS), ...general });
-    else Object.assign(general, dateCount === 1 ? details : withoutLocal(details));
+    else Object.assign(general, isOneEntry ? details : withoutLocal(details));
   }
   return general;
 }

@@ -22,14 +22,15 @@ export function readPhrase(phrase: string): { name: Name | undefined; details: D
   const details: Details = {};
   if (!/\p{L}/u.test(phrase)) return { name: undefined, details };
   const seats = readSeats(phrase);
-  const meantFor = publicOf(phrase);
   if (seats) details.seats = seats;
-  if (meantFor && !isTheme(phrase)) details.meantFor = meantFor;
 
   const rest = phrase
     .replace(WORD, (word) => (takeWord(word, details) ? '' : word))
     .replace(/[ |]+/g, ' ')
     .trim();
+  // The venue may well be some high school.
+  const meantFor = publicOf(details.venue ? phrase.replace(details.venue, '') : phrase);
+  if (meantFor && !isTheme(phrase)) details.meantFor = meantFor;
   const bare = rest.replace(BRACKETS, '');
   if (WHOLE_ROUND.test(bare)) details.round = bare.replaceAll(' ', '');
   return { name: details.round || bare === '' ? undefined : readName(rest), details };

@@ -4,7 +4,7 @@ import type { Clause } from '../wording/labels';
 import { ROUND, findNames, namesEvent } from '../wording/names';
 import { readSeats } from '../wording/seats';
 import type { DateRun } from './date-runs';
-import { type Details, type Fact, NAME_RANK, ROUND_RANK, factsOf } from './facts';
+import { type Details, type Fact, NAME_RANK, ROUND_RANK, factsOf, groupOf } from './facts';
 
 /** A fact and where in its sentence it stands. */
 export interface Placed {
@@ -18,6 +18,7 @@ const REPORT =
   /(?:開催|実施|開か|行)(?:いた|致|され|われ|れ)?[しい]?ました|ありがとうございました|の様子|(?:開催|実施|ご|の)報告(?!会)|レポート/;
 const ABOUT_HOLDING = /開催|実施|行(?:い|われ|う)|開き|日[時程]|次回|第\d+回|中止|延期|変更|追加|満席|定員/;
 const FIXING_A_DAY = /^に[はも]?(?:予定|決|なり|あり|ござい|順延|振|繰|迫|控え)|お越し|お待ち|ご参加/;
+const LEADS_ON = /以下|下記|次の|案内|お知らせ|お越し|参加|予定|予約|申|受付|会です/;
 const DENIAL = /(?:でき|出来|おり|承れ)ません|かねます|お休み/;
 const VENUE_IN_PROSE =
   /(?:会場|場所)は、?(?:いずれも|すべて|全て)?([^、。]{2,30}?)(?:です|で[、す]|とな|にな)|(?<=^|[、 をはにりら)])((?:本校|オンライン)[\p{Script=Han}ァ-ヶー\d]{0,12}|[\p{Script=Han}ァ-ヶー]{0,16}(?:ホール|講堂|体育館|会館|フォーラム|センター))(?:にて|において|で(?![はすの]))/u;
@@ -58,10 +59,12 @@ export function readProse({ text, field }: Clause, runs: DateRun[], seenOn: Day)
     ];
   }
   if (names.length === 0) return factsOf(details).map((fact) => ({ start: text.length, fact }));
-  return names.map(({ start, ...name }) => ({
-    start: names.length === 1 ? -1 : start,
-    fact: { kind: 'heading', rank: NAME_RANK, name, footing, details },
-  }));
+  // A name that is only dropped in passing does not head the dates below.
+  const isInPassing = held.length === 0 && !isReport && !ABOUT_HOLDING.test(text) && !LEADS_ON.test(text);
+  return names.map(({ start, ...name }) => {
+    const heading: Fact = { kind: 'heading', rank: NAME_RANK, name, footing, details };
+    return { start: names.length === 1 ? -1 : start, fact: isInPassing ? groupOf([heading]) : heading };
+  });
 }
 
 /** Whether what is done on a date is something else than holding an event, as in 6月1日に詳細を公開します. */

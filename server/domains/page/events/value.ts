@@ -11,6 +11,7 @@ const LONGEST_VALUE = 80;
 
 /** The facts of words that are no sentence and hold no date or time. */
 export function readValue({ text, field }: Clause, isBesideDate: boolean): Fact[] {
+  if (field === 'former') return [];
   if (field === 'venue' || field === 'audience') return factsOf(readVerbatim(field, text));
   if (field === 'openness' && /^(?:[×✕]|なし|無|不可)$/.test(text)) return factsOf({ meantFor: 'other-people' });
   const mark = field === 'seats' ? readSeatMark(text) : undefined;

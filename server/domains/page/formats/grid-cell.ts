@@ -18,5 +18,6 @@ export function shortTextOf(cell: Cell | undefined): string {
 
 export function isLabel(cell: Cell | undefined): boolean {
   const text = shortTextOf(cell);
-  return text !== '' && !/\d/.test(text) && fieldOfLabel(text, true) !== undefined;
+  // 受付終了 in a plain cell is more often a row's state.
+  return text !== '' && !/\d|終了$/.test(text) && fieldOfLabel(text, true) !== undefined;
 }

@@ -1,5 +1,6 @@
 import { type Block, type Line, isLine, joinLines, lineOf, textOf } from '../outline';
 import { fieldOfLabel } from '../wording/labels';
+import { addBlock } from './broken-dates';
 import { type Cell, type Row, isLabel, shortTextOf } from './grid-cell';
 
 export type Headers = (Line | undefined)[];
@@ -9,7 +10,14 @@ export function readRow(row: Row, headers: Headers): Block[] {
   return unstack(row, headers).map((record) => labelCells(record, headers));
 }
 
-export function asTermOrValue(cell: Cell, column: number): Block {
+/** The record in a row with no headers. */
+export function readBareRow(cells: Cell[]): Block {
+  const record: Block[] = [];
+  for (const [column, cell] of cells.entries()) addBlock(record, asTermOrValue(cell, column));
+  return record;
+}
+
+function asTermOrValue(cell: Cell, column: number): Block {
   const isTerm = shortTextOf(cell) !== '' && (cell.isHeader || (column === 0 && isLabel(cell)));
   return isTerm ? joinLines(cell.blocks, { role: 'term' }) : cell.blocks;
 }

@@ -2,7 +2,7 @@ import { takeWhile } from 'es-toolkit';
 import { type Block, type Line, STYLED_RANK, isLine, joinLines, textOf } from '../outline';
 import { fieldOfLabel } from '../wording/labels';
 import { type Cell, type Grid, type Row, isLabel, shortTextOf } from './grid-cell';
-import { type Headers, asTermOrValue, readRow } from './grid-row';
+import { type Headers, readBareRow, readRow } from './grid-row';
 
 const DITTO = /^(?:〃|同上|同左|″|′′)$/;
 
@@ -24,7 +24,7 @@ export function readGrid(grid: Grid): Block[] {
     } else if (cells[0] && cells.length === 1 && row[0] === row[1]) {
       records.push(asBanner(cells[0]));
     } else {
-      records.push(...(headers.length > 0 ? readRow(row, headers) : [cells.map(asTermOrValue)]));
+      records.push(...(headers.length > 0 ? readRow(row, headers) : [readBareRow(cells)]));
       above = row;
     }
   }

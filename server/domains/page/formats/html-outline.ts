@@ -2,6 +2,7 @@ import { type AnyNode, type Element, isTag, isText } from 'domhandler';
 import { type Block, type Line, STYLED_RANK, isLine, joinLines, lineOf, linesOf } from '../outline';
 import type { Link } from '../reading';
 import { fieldOfLabel } from '../wording/labels';
+import { addBlock } from './broken-dates';
 import { readBlocksAsGrid } from './grid';
 import { type Look, isReplaced, lookOf } from './html-look';
 import { readTable } from './html-table';
@@ -63,10 +64,10 @@ function writeElement(element: Element, flow: Flow, within: Within): void {
   endLine(flow);
   if (name === 'table')
     addBlock(
-      flow,
+      flow.blocks,
       readTable(element, (nodes) => outlineOf(nodes, within)),
     );
-  else addBlock(flow, shape(outlineOf(element.children, within), look));
+  else addBlock(flow.blocks, shape(outlineOf(element.children, within), look));
 }
 
 /** Whether a line break falls within a sentence or a name. */
@@ -111,31 +112,10 @@ function endLine(flow: Flow): void {
   const { length } = written;
   const rank =
     flow.boldLength >= length && length <= LONGEST_HEADING && !flow.text.includes('。') ? STYLED_RANK : undefined;
-  addBlock(flow, lineOf(written, { links: flow.links, rank }));
+  addBlock(flow.blocks, lineOf(written, { links: flow.links, rank }));
   flow.text = '';
   flow.boldLength = 0;
   flow.links = [];
-}
-
-/** Adds a block, and mends a date or a range that the layout has broken over lines. */
-function addBlock({ blocks }: Flow, added: Block): void {
-  const block = !isLine(added) && added.length <= 1 ? added[0] : added;
-  const last = blocks.at(-1);
-  if (isLine(last) && isLine(block) && continuesDate(last.text, block.text))
-    blocks[blocks.length - 1] = joinLines([last, block]);
-  else if (block) blocks.push(block);
-}
-
-const DATE_BEGUN =
-  /^(?:20\d\d[年.]?|(?:20\d\d[年. ]+)?\d\d? ?[月/.]|(?:jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)[a-z]{0,6}\.?)$/i;
-const WEEKDAY_OR_TILDE =
-  /^(?:\([日月火水木金土][^)]{0,4}\)|(?:[日月火水木金土](?:曜日?)?|sun|mon|tue|wed|thu|fri|sat)\.?$|～ ?(?:\d|$))/i;
-
-function continuesDate(last: string, next: string): boolean {
-  if (last.length > LONGEST_HEADING) return false;
-  if (!/^\d/.test(next)) return WEEKDAY_OR_TILDE.test(next) && /[\d日)時分]$/.test(last);
-  if (/^\d\d?:\d\d$/.test(next)) return /:\d\d ?～$/.test(last);
-  return DATE_BEGUN.test(last) || (/[日)] ?～$|\d ～$/.test(last) && /^[\d年]+[月/]/.test(next));
 }
 
 /** Each term with what defines it. */

@@ -28,7 +28,8 @@ const ANY_SEAT_WORD = new RegExp(SEAT_WORDS.map(([, words]) => words.source).joi
 const CONDITION =
   /[毎例昨]年|[毎前]回|早期に|次第|場合|[のた]際|とき|時点|可能性|ことが|ことも|ると|たら|れば|[荒雨悪]天(?!候?(?:の?ため|により|が予))|[席員止令]時|予想され(?:ます|る$)|やすい|かどうか|有無|判断は|(?:待ち|中止|延期)(?:の受付|等|など)?は.{0,10}ません|(?:待ち|中止)について$/;
 
-const ONLY_SPOKEN_OF = /(?:中止|延期|満[席員])(?:の(?!お知らせ|ご案内|ため|為)|[等や]|など|また|でも|[とに]なる)|表示/;
+const ONLY_SPOKEN_OF =
+  /(?:中止|延期|満[席員])(?:の(?!お知らせ|ご案内|ため|為)|[等や]|など|また|でも|[とに]なる)|表示|待ち(?:をご利用|も)/;
 
 /** What a sentence says about seats. A condition, or a legend of several states, says nothing. */
 export function readSeats(sentence: string): Seats | undefined {
