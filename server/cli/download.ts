@@ -5,7 +5,7 @@ import { SCHOOLS_URL } from '../domains/download/schools';
 import { type Publishers, downloadData } from '../domains/download/service';
 
 export const downloadCommand = new Command('download')
-  .description('Builds a data folder of real stations, lines and schools from their publishers.')
+  .description('Build a data folder of real stations, lines and schools from their publishers.')
   .argument('<dir>', 'the folder to fill')
   .option('--stations-url <url>', 'where station.csv, line.csv and register.csv are', webUrl, STATIONS_URL)
   .option('--schools-url <url>', 'where the files P29-23_NN_GML.zip are', webUrl, SCHOOLS_URL)

@@ -5,7 +5,7 @@ import { TABLE_NAMES } from '../domains/import/tables';
 import { withDatabase } from './database';
 
 export const importCommand = new Command('import')
-  .description('Loads tables, GTFS feeds and map layers. It loads everything or, if anything is wrong, nothing.')
+  .description('Load tables, GTFS feeds and map layers: all of them or, if anything is wrong, none.')
   .argument('<path...>', 'CSV, TSV, xlsx, zip and GeoJSON files, or folders of them')
   .option('--dry-run', 'report what would change, and save nothing')
   .addOption(new Option('--as <table>', "the table, where the file's name does not say").choices(TABLE_NAMES))

@@ -13,7 +13,7 @@ import { startJobs } from '../jobs';
 // Whatever has not finished by then is in the database, and the next server takes it up.
 const SHUTDOWN_MS = 20_000;
 
-export const serveCommand = new Command('serve').description('Run the API, the jobs and the web app').action(serve);
+export const serveCommand = new Command('serve').description('Run the API, the jobs and the web app.').action(serve);
 
 async function serve(): Promise<void> {
   const settings = readSettings(ServeSettings);

@@ -13,8 +13,7 @@ export const clockTime = customType<{ data: ClockTime; driverData: string }>({
 
 const ONE_SECOND_MS = 1000;
 
-/** Reads a `moment` column that a raw query returned. */
-export function readMoment(stored: string | Date): Moment {
+function readMoment(stored: string | Date): Moment {
   const at = new Date(stored);
   const midnight = toInstant(dayOf(at));
   const sinceMidnight = at.getTime() - midnight.getTime();

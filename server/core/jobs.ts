@@ -7,7 +7,7 @@ import { type Database, type Db, selectRows } from './database';
 import { describeError } from './log';
 import { createWorkers } from './workers';
 
-export interface QueueOptions {
+interface QueueOptions {
   /** How many jobs one server runs at once. */
   concurrency: number;
   /** After this long a job counts as failed, as it has if its server died. */
@@ -17,7 +17,7 @@ export interface QueueOptions {
   retryDelay?: number;
 }
 
-export interface NewJob<Data> {
+interface NewJob<Data> {
   data: Data;
   /** While a job with this key waits for its first run, no other is added. */
   key?: string;

@@ -8,8 +8,8 @@ export const LIMITS = {
   layerMegabytes: 20,
   rows: 200_000,
   columns: 500,
-  /** One below another, each with a header of its own. */
-  tables: 500,
+  /** Of tables one below another, or of a table's printed pages. */
+  headers: 5000,
   /** Rows times the columns of figures, where years, scales or universities run across. */
   figures: 500_000,
 };

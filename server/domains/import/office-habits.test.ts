@@ -57,6 +57,11 @@ describe('scores', () => {
     'B,2026,yotsuya,58,girls',
     'D,2026,yotsuya,60',
   );
+  scores(
+    'notes below, as a sentence or in two cells',
+    '学校名,年度,SAPIX\n暁成,2026,68\n数値は目安です。\n更新日,2026/4/1',
+    'A,2026,sapix,68',
+  );
   scores('captions for kinds of school', '学校名,年度,SAPIX\n【男子校】\n暁成,2026,68', 'A,2026,sapix,68');
   scores(
     'tables one below another, each with its own years',

@@ -23,7 +23,8 @@ export interface Body {
 export const DASH = /^[-‐‑–—―ーｰ−－─]+$/;
 const UNIT = /^[(（]?[%％人名分年度][)）]?$/;
 const DITTO = /^(?:〃|同上)$/;
-const REMARK = /^(?:[※＊*#■●◆▼【<＜〈《[［]|[(（]?注|出典|出所|備考|以上$|notes?\b|source\b|```)/i;
+const REMARK = /^(?:[※＊*#■●◆▼【<＜〈《[［]|[(（]?注|出典|出所|備考|以上$|notes?\b|source\b|```)|。$/i;
+const REMARK_LABEL = /^(?:[※＊*注]\d?|出典|出所|備考|作成日?|更新日?)[:：]?$/;
 const TOTAL = /^(?:[合小総]?\s*計|総合計|平均|(?:sub|grand )?totals?|average)$/i;
 
 /** Sorts the rows between a header and the next. */
@@ -43,7 +44,8 @@ export function readBody(rows: readonly string[][], table: Table, header: Header
     if (filled.length === 1 && captions.read(first)) return;
 
     const hasOnlyUnits = filled.every((text) => UNIT.test(text) || DASH.test(text));
-    if (hasOnlyUnits || isTotal(first) || (filled.length === 1 && REMARK.test(first))) {
+    const isRemark = filled.length === 1 ? REMARK.test(first) : filled.length === 2 && REMARK_LABEL.test(first);
+    if (hasOnlyUnits || isTotal(first) || isRemark) {
       body.remarks.push(row);
     } else {
       const above = body.data.at(-1)?.cells;

@@ -29,28 +29,20 @@ export function findHeaders(rows: readonly string[][], table: Table): Header[] {
   // Another table shows itself by the same first heading, in the same column.
   const index = main.cells.findIndex(({ heading }) => heading && 'word' in heading);
   const mark = rows.slice(main.start, main.end).findLast((row) => row[index])?.[index];
+  refuseBeyond(LIMITS.headers, rows.filter((row) => mark && row[index] === mark).length, 'headers');
+
   const headers: Header[] = [];
-  // The first row that is neither a header nor data above.
+  // A header reaches no higher than this: not into the one before it, nor into that one's data.
   let free = 0;
-  function add(header: Header | undefined): void {
-    if (!header) return;
-    free = header.end;
-    if (!isEqual(header.cells, headers.at(-1)?.cells)) headers.push(header);
-    refuseBeyond(LIMITS.tables, headers.length, 'tables in a sheet');
+  function headerThrough(at: number): Header | undefined {
+    const near = candidates(rows, Math.max(free, at + 1 - MOST_LEVELS), at + MOST_LEVELS, read);
+    const through = near.filter((header) => header.start <= at && at < header.end && countNamed(header) > 1);
+    return maxBy(through, countNamed);
   }
-  rows.forEach((row, at) => {
-    if (at === main.start) add(main);
-    if (at < free || !row[index]) return;
-    const from = Math.max(free, at + 1 - MOST_LEVELS);
-    free = at + 1;
-    if (row[index] !== mark) return;
-    const through = candidates(rows, from, at + MOST_LEVELS, read).filter(({ start, end }) => start <= at && at < end);
-    add(
-      maxBy(
-        through.filter((header) => countNamed(header) > 1),
-        countNamed,
-      ),
-    );
+  rows.forEach(({ [index]: text }, at) => {
+    const header = at === main.start ? main : text && text === mark && at >= free && headerThrough(at);
+    if (header && !isEqual(header.cells, headers.at(-1)?.cells)) headers.push(header);
+    if (header || text) free = Math.max(free, header ? header.end : at + 1);
   });
   return headers;
 }
