@@ -112,3 +112,9 @@ test('favourites can be compared offline, and a school that cannot be loaded is 
     '22 min Shortest',
   ]);
 });
+
+test('facts that no school has are named, and take no row', async ({ server, openApp }) => {
+  const page = await openApp(await setUp(server), '/compare?ids=bare,fourth');
+  await expect(page.getByRole('rowheader')).toHaveText(['Commute', 'Transfers', 'Leave home']);
+  await expect(page.getByText(/Not listed for any of these schools: Score.*Returnee exam/)).toBeVisible();
+});

@@ -38,7 +38,7 @@ export function CompareScreen(): ReactNode {
   ).slice(0, COMPARED.max);
   const { schools, isWaiting, error, retry } = useComparedSchools(ids);
 
-  function compare(schoolIds: string[]): void {
+  function compare(schoolIds: readonly string[]): void {
     router.setParams({ ids: schoolIds.join(',') });
     setPicking(false);
   }

@@ -15,7 +15,7 @@ export type Cell = {
   tint?: TintName;
 } | null;
 
-interface Props {
+export interface Fact {
   title: string;
   badge?: ReactNode;
   cells: readonly Cell[];
@@ -24,7 +24,7 @@ interface Props {
 }
 
 /** One fact across the schools. Its name has a line to itself, so that four columns fit the narrowest phone. */
-export function FactRow({ title, badge, cells, words }: Props): ReactNode {
+export function FactRow({ title, badge, cells, words }: Fact): ReactNode {
   const { tints } = usePalette();
   const common = useCommonText();
   return (

@@ -1,5 +1,5 @@
 import type { SchoolSummary } from '@kayoeru/contract/school';
-import { uniqBy, xorBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';
@@ -16,20 +16,18 @@ import {
   Screen,
   SearchField,
 } from '@/components';
-import { tick } from '@/core/haptics';
 import { defineTexts } from '@/core/text/texts';
-import { showToast } from '@/core/toast';
 import { useFavorites } from '../favorite/hooks';
 import { SchoolTile } from '../school/SchoolTile';
 import { useSchoolKind } from '../school/vocabulary';
 import { useSearchResults } from '../search/hooks';
-import { useSearchText } from '../search/texts';
 import { COMPARED } from './links';
+import { usePicks } from './picks';
 
 interface Props {
   initial: readonly SchoolSummary[];
   onBack?: () => void;
-  onDone: (schoolIds: string[]) => void;
+  onDone: (schoolIds: readonly string[]) => void;
 }
 
 const idOf = ({ id }: SchoolSummary): string => id;
@@ -37,37 +35,33 @@ const idOf = ({ id }: SchoolSummary): string => id;
 /** Picks schools from the favourites, or any school by its name. */
 export function SchoolPicker({ initial, onBack, onDone }: Props): ReactNode {
   const t = useText();
-  const search = useSearchText();
   const favorites = useFavorites();
-  const [picked, setPicked] = useState(initial);
+  const picks = usePicks(initial.map(idOf));
+  const [found, setFound] = useState<SchoolSummary[]>([]);
   const [name, setName] = useState('');
 
   function toggle(school: SchoolSummary): void {
-    const next = xorBy(picked, [school], idOf);
-    if (next.length > COMPARED.max) return showToast({ message: search('tooManyPicked', { count: COMPARED.max }) });
-    tick();
-    setPicked(next);
+    picks.toggle(school.id);
+    setFound([...found, school]);
     setName('');
   }
 
-  const isEnough = picked.length >= COMPARED.min;
-  const label = isEnough ? search('comparePicked', { count: picked.length }) : search('pickSchools', COMPARED);
   return (
     <Screen
       header={<BackHeader title={t('title')} onBack={onBack} />}
-      footer={<ActionButton label={label} disabled={!isEnough} onPress={() => onDone(picked.map(idOf))} />}
+      footer={<ActionButton {...picks.button} onPress={() => onDone(picks.ids)} />}
     >
       <Column gap="md" grow>
         <SearchField label={t('find')} value={name} onChange={setName} />
         {name.trim() ? (
-          <Matches name={name} picked={picked} onToggle={toggle} />
+          <Matches name={name} picked={picks.ids} onToggle={toggle} />
         ) : (
           <Loaded remote={favorites}>
             {(entries) => {
-              const schools = uniqBy([...initial, ...entries.map(({ school }) => school), ...picked], idOf);
+              const schools = uniqBy([...initial, ...entries.map(({ school }) => school), ...found], idOf);
               return (
                 <>
-                  {schools.length > 0 && <Choices schools={schools} picked={picked} onToggle={toggle} />}
+                  {schools.length > 0 && <Choices schools={schools} picked={picks.ids} onToggle={toggle} />}
                   {schools.length < COMPARED.min && (
                     <Prompt icon={Search} title={t('tooFew')} message={t('howToAdd')} />
                   )}
@@ -81,20 +75,20 @@ export function SchoolPicker({ initial, onBack, onDone }: Props): ReactNode {
   );
 }
 
-interface Picks {
-  picked: readonly SchoolSummary[];
+interface Ticks {
+  picked: readonly string[];
   onToggle: (school: SchoolSummary) => void;
 }
 
 const MOST_MATCHES = 30;
 
-function Matches({ name, ...picks }: Picks & { name: string }): ReactNode {
+function Matches({ name, ...ticks }: Ticks & { name: string }): ReactNode {
   const t = useText();
   return (
     <Loaded remote={useSearchResults({ q: name })}>
       {({ schools }) =>
         schools.length > 0 ? (
-          <Choices schools={schools.slice(0, MOST_MATCHES)} {...picks} />
+          <Choices schools={schools.slice(0, MOST_MATCHES)} {...ticks} />
         ) : (
           <Prompt icon={Search} title={t('noMatch')} message={t('tryKana')} />
         )
@@ -103,12 +97,12 @@ function Matches({ name, ...picks }: Picks & { name: string }): ReactNode {
   );
 }
 
-function Choices({ schools, picked, onToggle }: Picks & { schools: readonly SchoolSummary[] }): ReactNode {
+function Choices({ schools, picked, onToggle }: Ticks & { schools: readonly SchoolSummary[] }): ReactNode {
   const kindOf = useSchoolKind();
   return (
     <RowGroup>
       {schools.map((school) => {
-        const isPicked = picked.some(({ id }) => id === school.id);
+        const isPicked = picked.includes(school.id);
         return (
           <ListRow
             key={school.id}
@@ -129,7 +123,7 @@ function Choices({ schools, picked, onToggle }: Picks & { schools: readonly Scho
 
 const useText = defineTexts({
   title: { ja: '比べる学校を選ぶ', en: 'Pick schools' },
-  find: { ja: 'ほかの学校を名前でさがす', en: 'Find another school by name' },
+  find: { ja: 'ほかの学校を名前でさがす', en: 'Find another school' },
   tooFew: { ja: '比べる学校を追加しましょう', en: 'Add schools to compare' },
   howToAdd: {
     ja: '名前でさがして追加できます。お気に入りの学校はここに並びます。',

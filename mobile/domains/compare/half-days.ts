@@ -1,6 +1,6 @@
 import type { ExamSession, Sex } from '@kayoeru/contract/exam';
 import { type SchoolDetail, appliesToChild } from '@kayoeru/contract/school';
-import { groupBy, sortBy } from 'es-toolkit/array';
+import { sortBy, uniqBy } from 'es-toolkit/array';
 
 /** Sittings at two schools on one day `maybe` clash where the time of either is not known. */
 export type Clash = 'certain' | 'maybe';
@@ -32,12 +32,9 @@ export function halfDaysOf(
   );
   const timeOf = ({ sitting }: Offer): string => `${sitting.date} ${sitting.slot ?? ''}`;
 
-  return Object.values(groupBy(sortBy(offers, [timeOf]), timeOf)).map((together) => {
-    const [
-      {
-        sitting: { date, slot },
-      },
-    ] = together as [Offer];
+  return sortBy(uniqBy(offers, timeOf), [timeOf]).map((first) => {
+    const { date, slot } = first.sitting;
+    const together = offers.filter((offer) => timeOf(offer) === timeOf(first));
     const rivals = offers.filter((other) => together.some((offer) => competeOnOneDay(offer, other)));
     const isCertain = slot !== null && rivals.some(({ sitting }) => sitting.slot === slot);
     const isPossible = rivals.some(({ sitting }) => slot === null || sitting.slot === null);

@@ -92,7 +92,7 @@ export function SchoolFacts({ school }: Props): ReactNode {
         {Object.keys(ratings).length === 0 && <ListRow title={word('score')} value={unlisted} />}
         <ListRow
           title={word('returneeExam')}
-          value={hasReturneeExam === null ? unlisted : t(hasReturneeExam ? 'yes' : 'no')}
+          value={hasReturneeExam === null ? unlisted : word(hasReturneeExam ? 'yes' : 'no')}
         />
         <ListRow
           title={word('passRate')}
@@ -113,7 +113,5 @@ const useText = defineTexts({
   reading: { ja: 'よみ', en: 'Reading' },
   address: { ja: '所在地', en: 'Address' },
   classStart: { ja: '始業時刻', en: 'Classes start' },
-  yes: { ja: 'あり', en: 'Yes' },
-  no: { ja: 'なし', en: 'No' },
   unlisted: { ja: '未登録', en: 'Not known' },
 });

@@ -53,6 +53,8 @@ export const useSchoolWord = defineTexts({
   year: { ja: '{{year}}年', en: '{{year}}' },
   returnee: { ja: '帰国生', en: 'Returnee' },
   returneeExam: { ja: '帰国生入試', en: 'Returnee exam' },
+  yes: { ja: 'あり', en: 'Yes' },
+  no: { ja: 'なし', en: 'No' },
   passRate: { ja: '難関大合格率', en: 'Top-university pass rate' },
   officialSite: { ja: '公式サイトを開く', en: 'Open the official site' },
   fictional: { ja: '架空', en: 'Fictional' },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   ActionButton,
@@ -15,14 +15,14 @@ import {
 import { useCommonText } from '@/core/text/common';
 import { useFormats } from '@/core/text/format';
 import { gutter, space } from '@/tokens';
-import { COMPARED, openComparison } from '../compare/links';
+import { openComparison } from '../compare/links';
+import { type Picks, usePicks } from '../compare/picks';
 import { useProfile } from '../profile/hooks';
 import { FictionNotice } from '../school/FictionNotice';
 import { openSchool } from '../school/links';
 import { useScaleName, useSchoolWord } from '../school/vocabulary';
 import { FilterButton, FilterChips } from './FilterChips';
 import { useSearchFilters, useSearchResults } from './hooks';
-import { usePicking } from './picking';
 import type { AnsweredSearch } from './repository';
 import { ResultList } from './ResultList';
 import { ResultsBar } from './ResultsBar';
@@ -38,25 +38,35 @@ export function ListView({ viewSwitch, onShowMap }: Props): ReactNode {
   const remote = useSearchResults(query);
   const { data: results, error, isFetching } = remote;
   const isSlow = useIsSlow(isFetching);
-  const { picked, start, toggle, stop } = usePicking();
+  const [isPicking, setPicking] = useState(false);
+  const picks = usePicks([]);
+
+  function stopPicking(): void {
+    picks.clear();
+    setPicking(false);
+  }
 
   return (
     <Screen
       scrolls={false}
       header={<Head results={results} viewSwitch={viewSwitch} />}
-      footer={picked && <CompareBar picked={picked} onCancel={stop} />}
+      footer={isPicking && <CompareBar picks={picks} onCancel={stopPicking} />}
     >
       {results ? (
         <ResultList
           results={results}
-          picked={picked}
-          onPress={picked ? toggle : openSchool}
+          picked={isPicking ? picks.ids : null}
+          onPress={isPicking ? picks.toggle : openSchool}
           header={
             <Column style={styles.aboveList}>
               <FailureNotice error={error} />
               {isSlow && <Spinner />}
               <FictionNotice schools={results.schools} />
-              <ResultsBar results={results} onShowMap={onShowMap} onCompare={picked ? undefined : start} />
+              <ResultsBar
+                results={results}
+                onShowMap={onShowMap}
+                onCompare={isPicking ? undefined : () => setPicking(true)}
+              />
             </Column>
           }
         />
@@ -97,26 +107,19 @@ function Head({ results, viewSwitch }: { results: AnsweredSearch | undefined; vi
   );
 }
 
-function CompareBar({ picked, onCancel }: { picked: readonly string[]; onCancel: () => void }): ReactNode {
-  const t = useSearchText();
+function CompareBar({ picks, onCancel }: { picks: Picks; onCancel: () => void }): ReactNode {
   const common = useCommonText();
-  const isEnough = picked.length >= COMPARED.min;
   return (
     <Row style={styles.compare}>
       <ActionButton kind="plain" label={common('cancel')} onPress={onCancel} />
-      <ActionButton
-        flex={1}
-        label={isEnough ? t('comparePicked', { count: picked.length }) : t('pickSchools', COMPARED)}
-        disabled={!isEnough}
-        onPress={() => openComparison(picked)}
-      />
+      <ActionButton flex={1} {...picks.button} onPress={() => openComparison(picks.ids)} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: gutter, paddingBottom: space.xs },
-  aboveList: { minHeight: space.sm },
+  aboveList: { minHeight: space.sm, paddingTop: space.xs },
   waiting: { paddingHorizontal: gutter, paddingTop: space.sm },
   // Clear of the tab bar's raised button.
   compare: { paddingBottom: space.sm },

@@ -15,12 +15,6 @@ export const useSearchText = defineTexts({
   commute: { ja: '通学時間順', en: 'By commute' },
 
   compare: { ja: '比べる', en: 'Compare' },
-  pickSchools: { ja: '{{min}}〜{{max}}校を選ぶ', en: 'Pick {{min}} to {{max}} schools' },
-  comparePicked: { ja: '{{count}}校を比べる', en: 'Compare {{count}} schools' },
-  tooManyPicked: {
-    ja: '一度に比べられるのは{{count}}校までです',
-    en: 'Up to {{count}} schools can be compared at once',
-  },
 
   noMatch: { ja: '条件に合う学校がありません', en: 'No school matches' },
   relaxation: {
