@@ -75,7 +75,7 @@ test('a pin opens its sheet and draws its route, by touch or by keyboard', async
   await pin('月見坂').tap();
   const sheet = page.getByRole('region', { name: '月見坂中学校' });
   await expect(sheet).toContainText(/SAPIX 58.*34 min.*1 transfer.*Leave 07:36/);
-  await expect(sheet.getByRole('listitem')).toHaveText([/07:41Red, A → B/, /07:55Blue, B → D/, /08:08Walk/]);
+  await expect(sheet.getByRole('listitem')).toHaveText([/07:41RedA → B/, /07:55BlueB → D/, /08:08Walk/]);
   await expect(page.getByTestId('route-leg')).toHaveCount(3);
   await sheet.getByRole('link').tap();
   await expect(page).toHaveURL(/\/schools\/near/);
@@ -111,4 +111,26 @@ test('the map pans, and zooms by button, wheel and pinch', async ({ server, open
 
   await page.getByRole('button', { name: 'Show all schools' }).click();
   await expect.poll(zoom).toBeCloseTo(1, 1);
+});
+
+test('the view follows the limit, and an empty map offers the schools that lack a value', async ({
+  server,
+  openApp,
+}) => {
+  const family = await addFamily(server);
+  await addSchool(server.db, { id: 'remote', name: '那須野中学校', lat: 36.4, lng: 139.9 });
+  await addDirectBus(server.db, 'A', 'remote', 95);
+  const page = await openApp(family, '/search');
+  const pin = await openMap(page);
+  await expect(pin('月見坂')).toBeInViewport();
+
+  await page.getByRole('slider', { name: 'Commute limit' }).fill('100');
+  await expect(pin('那須野')).toBeInViewport();
+
+  await page.getByRole('button', { name: 'Score', exact: true }).tap();
+  await page.getByRole('slider', { name: 'Minimum score' }).fill('60');
+  await page.getByRole('button', { name: 'No matches' }).tap();
+  await page.getByRole('button', { name: 'Show anyway' }).tap();
+  await expect(pin('中学校')).toHaveCount(3);
+  await expect(pin('月見坂')).toHaveCount(0);
 });

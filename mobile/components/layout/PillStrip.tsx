@@ -19,9 +19,10 @@ export function PillStrip(props: ViewProps): ReactNode {
   );
 }
 
+/** All in sight at once. They share the width, and wrap only with large text. */
 export function PillTabs<Value>({ label, options, value, onChange }: OneOf<Value>): ReactNode {
   return (
-    <PillStrip role="tablist" aria-label={label}>
+    <Row role="tablist" aria-label={label} wrap gap="xs" style={styles.pills}>
       {options.map((option) => (
         <Pill
           key={option.label}
@@ -31,7 +32,7 @@ export function PillTabs<Value>({ label, options, value, onChange }: OneOf<Value
           onPress={() => onChange(option.value)}
         />
       ))}
-    </PillStrip>
+    </Row>
   );
 }
 

@@ -1,16 +1,18 @@
 import type { Commute } from '@kayoeru/contract/commute';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Column, Row, Text } from '@/components';
 import { defineTexts } from '@/core/text/texts';
 import { size, space } from '@/tokens';
+import { useSchoolWord } from '../school/vocabulary';
 import { LegTrack } from './LegTrack';
 import { useLegWords } from './texts';
 
-/** A route at one line a leg, for where room is short. */
+/** A route at one line a leg, under facts that say whether it is an estimate. */
 export function RouteLegs({ commute: { legs, arrival, startTime } }: { commute: Commute }): ReactNode {
   const t = useText();
-  const { nameOf, durationOf } = useLegWords();
+  const word = useSchoolWord();
+  const { nameOf } = useLegWords();
   return (
     <Column role="list" gap="xs">
       {legs.map((leg, index) => (
@@ -19,17 +21,14 @@ export function RouteLegs({ commute: { legs, arrival, startTime } }: { commute: 
             {leg.departure}
           </Text>
           <LegTrack mode={leg.mode} color={leg.color} />
-          <Text variant="small" grow style={styles.leg}>
-            {t(leg === legs.at(-1) ? 'last' : 'leg', {
-              name: nameOf(leg),
-              from: leg.from,
-              to: leg.to,
-              arrival,
-              startTime,
-            })}
-          </Text>
+          <View style={styles.leg}>
+            <Text variant="small">{nameOf(leg)}</Text>
+            <Text variant="small" tone="muted">
+              {leg === legs.at(-1) ? t('arrival', { arrival, startTime }) : `${leg.from} → ${leg.to}`}
+            </Text>
+          </View>
           <Text variant="caption" tone="muted">
-            {durationOf(leg)}
+            {word('minutes', { count: leg.minutes })}
           </Text>
         </Row>
       ))}
@@ -38,11 +37,10 @@ export function RouteLegs({ commute: { legs, arrival, startTime } }: { commute: 
 }
 
 const useText = defineTexts({
-  leg: { ja: '{{name}}　{{from}} → {{to}}', en: '{{name}}, {{from}} → {{to}}' },
-  last: {
-    ja: '{{name}}　{{arrival}} 着（始業 {{startTime}}）',
-    en: '{{name}}, arriving {{arrival}} for {{startTime}}',
-  },
+  arrival: { ja: '{{arrival}} 着（始業 {{startTime}}）', en: 'arriving {{arrival}} for {{startTime}}' },
 });
 
-const styles = StyleSheet.create({ time: { minWidth: size.tile }, leg: { paddingVertical: space.xs } });
+const styles = StyleSheet.create({
+  time: { minWidth: size.tile },
+  leg: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, paddingVertical: space.xs },
+});

@@ -19,6 +19,8 @@ interface Props {
   maxMinutes: number | undefined;
   maxTransfers: number | undefined;
   onMaxMinutesChange: (minutes: number) => void;
+  /** Left out while schools that lack a value are already shown. */
+  onShowUnknown?: () => void;
   /** The switch back to the list. */
   viewSwitch: ReactNode;
   /** The chips of the other filters. */
@@ -71,6 +73,7 @@ export function CommuteMap(props: Props): ReactNode {
           width={view.width}
           height={view.height}
           top={top}
+          onShowUnknown={props.onShowUnknown}
         />
       ) : (
         <View style={[styles.waiting, { paddingTop: top }]}>

@@ -13,12 +13,19 @@ interface Props {
   top: number;
 }
 
-export function MapNotice({ top, ...notice }: Props): ReactNode {
+function MapNotice({ top, ...notice }: Props): ReactNode {
   return (
     <View style={[styles.notice, { top: top + space.xs }]}>
       <Notice tint="amber" {...notice} />
     </View>
   );
+}
+
+/** Says why the map is empty. A longer limit would not help where the schools lack a value that is filtered by. */
+export function NoPins({ onShowUnknown, top }: { onShowUnknown?: () => void; top: number }): ReactNode {
+  const t = useMapText();
+  const action = onShowUnknown && { label: t('showUnknown'), onPress: onShowUnknown };
+  return <MapNotice message={t(action ? 'onlyUnknown' : 'noSchools')} action={action} top={top} />;
 }
 
 /** The pins can be used without the land or the shaded areas, so the loss of either is only noted. */

@@ -11,10 +11,11 @@ import { useSearchText } from './texts';
 interface Props {
   /** The filter that the screen has its own control for. */
   except: Filter;
+  floats?: boolean;
 }
 
 /** A chip for each filter, those that are set first. Each opens its own filter. */
-export function FilterChips({ except }: Props): ReactNode {
+export function FilterChips({ except, floats }: Props): ReactNode {
   const t = useSearchText();
   const filterName = useFilterName();
   const { query } = useSearchFilters();
@@ -27,10 +28,10 @@ export function FilterChips({ except }: Props): ReactNode {
       {/* A chip that moves to the front takes the strip back there with it. */}
       <PillStrip key={set.length} role="group" aria-label={t('filters')}>
         {set.map((filter) => (
-          <Pill key={filter} selected label={summaries[filter]()} onPress={() => setOpened(filter)} />
+          <Pill key={filter} floats={floats} selected label={summaries[filter]()} onPress={() => setOpened(filter)} />
         ))}
         {unset.map((filter) => (
-          <Pill key={filter} label={filterName(filter)} onPress={() => setOpened(filter)} />
+          <Pill key={filter} floats={floats} label={filterName(filter)} onPress={() => setOpened(filter)} />
         ))}
       </PillStrip>
       {opened && <FilterSheet filters={[opened]} onClose={() => setOpened(null)} />}

@@ -34,8 +34,9 @@ function MapView({ viewSwitch }: { viewSwitch: ReactNode }): ReactNode {
       maxMinutes={query.maxMinutes}
       maxTransfers={query.maxTransfers}
       onMaxMinutesChange={(maxMinutes) => change({ maxMinutes })}
+      onShowUnknown={query.includeUnknown ? undefined : () => change({ includeUnknown: true })}
       viewSwitch={viewSwitch}
-      filters={<FilterChips except="minutes" />}
+      filters={<FilterChips except="minutes" floats />}
     />
   );
 }

@@ -57,6 +57,18 @@ export function revealing(points: readonly Point[], frame: Frame, camera: Camera
   return { x: clamp(camera.x, x.least, x.most), y: clamp(camera.y, y.least, y.most), scale };
 }
 
+/** The same view, give or take what Google's map rounds off. */
+export function isSameView(one: Camera, other: Camera): boolean {
+  const drift = Math.hypot(one.x - other.x, one.y - other.y) * one.scale;
+  return drift < MARGIN / 2 && Math.abs(one.scale / other.scale - 1) < 0.05;
+}
+
+/** Whether a point lies in the uncovered part of the frame. */
+export function isInSight(point: Point, { width, height, top, bottom }: Frame, { x, y, scale }: Camera): boolean {
+  const fromTop = height / 2 + (point.y - y) * scale;
+  return Math.abs(point.x - x) * scale < width / 2 && fromTop > top && fromTop < height - bottom;
+}
+
 interface Span {
   least: number;
   most: number;

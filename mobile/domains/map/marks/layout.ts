@@ -11,12 +11,12 @@ interface StationName extends Point {
 }
 
 /** Clear space in points: around anything, and between two of a kind, so that the shaded areas show. */
-const GAP = { any: 1, labels: 11, bandLabels: 24, nearLabels: 3, stations: 26 };
+const GAP = { any: 1, labels: 11, bandLabels: 24, nearLabels: 3, stations: 26, lesserStations: 70 };
 /** From this scale on, labels crowd together and may step aside, as two schools on one campus need. */
 const NEAR_SCALE = 1 / 25;
 /** The stations that people find their way by. From afar they are named before any pin is labelled. */
 const LANDMARKS = 8;
-/** How many stations are worth naming at a scale of one point to 100 m. */
+/** How many stations are worth naming at a scale of one point to 100 m. Lesser ones are named where those are few. */
 const STATIONS_AT_100_METRES = 120;
 
 /** Gives as many pins as fit a label and then a name, none overlapping another. The rest are dots. */
@@ -48,9 +48,14 @@ export function layOutMarks(scene: Scene, camera: Camera, view: Size, stations: 
 
   const toName = pins.filter(({ look, pin }) => look === 'label' && (isDetailed || pin.isFavorite));
   const schoolNames = toName.flatMap((label) => nameSchool(board, label) ?? []);
-  for (const station of stations.slice(landmarks, STATIONS_AT_100_METRES * (scale * 100) ** 2)) {
-    if (isShown(at(station, square(0)))) nameStation(board, nameOf(station), { mayCoverDots: false });
-  }
+  const notable = STATIONS_AT_100_METRES * (scale * 100) ** 2;
+  stations.forEach((station, rank) => {
+    const spot = at(station, square(0));
+    if (rank < landmarks || !isShown(spot)) return;
+    if (rank < notable || isClear(spot, board.stations, GAP.lesserStations)) {
+      nameStation(board, nameOf(station), { mayCoverDots: false });
+    }
+  });
   return { home, pins, names: [...board.stations.filter(isShown), ...schoolNames] };
 }
 

@@ -44,7 +44,7 @@ export function square(side: number): Size {
 }
 
 export function labelSize({ school: { score, commute } }: Pin, height: number): Size {
-  const digits = String(score ?? commute.minutes).length + (score === null ? 1.3 : 0);
+  const digits = String(score ?? commute.minutes).length + (score === null ? 1.6 : 0);
   return { width: Math.round(height * (0.74 + 0.33 * digits)), height };
 }
 

@@ -28,7 +28,7 @@ export function LimitSlider({ label, range, bound, value, describe, onChange }: 
   const moveTo = (next: number): void => onChange(next === unset ? undefined : next);
 
   return (
-    <Column>
+    <Column gap="xs">
       <Row>
         <Text variant="small" tone="muted" grow>
           {label}
