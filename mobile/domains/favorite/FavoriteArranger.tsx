@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RoundButton, Row, RowGroup, Text } from '@/components';
 import { space } from '@/tokens';
+import { briefName } from '../school/identity';
+import { SchoolTile } from '../school/SchoolTile';
 import { useArranging } from './arranging';
 import type { FavoriteEntry } from './repository';
 import { useTableText } from './table-texts';
@@ -19,9 +21,12 @@ export function FavoriteArranger({ favorites }: { favorites: FavoriteEntry[] }):
         const { id, name: school } = favorite.school;
         return (
           <Row key={id} gap="none" style={styles.row}>
-            <Text bold grow>
-              {school}
-            </Text>
+            <Row grow>
+              <SchoolTile school={favorite.school} scale="small" />
+              <Text bold grow>
+                {briefName(favorite.school)}
+              </Text>
+            </Row>
             <RoundButton
               bare
               icon={ArrowUp}
@@ -50,4 +55,4 @@ export function FavoriteArranger({ favorites }: { favorites: FavoriteEntry[] }):
   );
 }
 
-const styles = StyleSheet.create({ row: { padding: space.sm, paddingLeft: space.lg } });
+const styles = StyleSheet.create({ row: { paddingVertical: space.sm, paddingLeft: space.md } });

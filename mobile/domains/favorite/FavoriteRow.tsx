@@ -6,6 +6,7 @@ import { Column, Text, Touchable } from '@/components';
 import { useCommonText } from '@/core/text/common';
 import { NO_FIGURE, useFormats } from '@/core/text/format';
 import { size, space } from '@/tokens';
+import { briefName } from '../school/identity';
 import { openSchool } from '../school/links';
 import { useSchoolWord } from '../school/vocabulary';
 import { FavoriteColumns } from './FavoriteColumns';
@@ -39,17 +40,30 @@ export function FavoriteRow({
   );
 }
 
-function Figures({ school: { name, score, commute, firstExamDate } }: { school: SchoolSummary }): ReactNode {
+const UNKNOWN = (
+  <Text variant="small" tone="muted">
+    {NO_FIGURE}
+  </Text>
+);
+
+function Figures({ school }: { school: SchoolSummary }): ReactNode {
+  const { score, commute, firstExamDate } = school;
   const common = useCommonText();
   const word = useSchoolWord();
   const { shortDay } = useFormats();
   return (
     <FavoriteColumns
-      name={<Text bold>{name}</Text>}
-      score={<Text variant={score === null ? 'small' : 'heading'}>{score ?? NO_FIGURE}</Text>}
+      name={<Text bold>{briefName(school)}</Text>}
+      score={score === null ? UNKNOWN : <Text variant="heading">{score}</Text>}
       commute={
         <>
-          <Text variant="small">{commute ? word('minutes', { count: commute.minutes }) : NO_FIGURE}</Text>
+          {commute ? (
+            <Text variant="small" bold={score === null}>
+              {word('minutes', { count: commute.minutes })}
+            </Text>
+          ) : (
+            UNKNOWN
+          )}
           {commute?.estimated && (
             <Text variant="micro" tone="muted">
               {common('estimate')}
@@ -57,7 +71,7 @@ function Figures({ school: { name, score, commute, firstExamDate } }: { school: 
           )}
         </>
       }
-      firstExam={<Text variant="small">{firstExamDate ? shortDay(firstExamDate) : NO_FIGURE}</Text>}
+      firstExam={firstExamDate ? <Text variant="small">{shortDay(firstExamDate)}</Text> : UNKNOWN}
     />
   );
 }

@@ -16,7 +16,7 @@ export function FictionNotice({ schools }: { schools: readonly SchoolName[] }): 
 
 const useText = defineTexts({
   notice: {
-    ja: 'サンプルの学校と、その数値・行事・記事はすべて架空です',
-    en: 'Sample schools are fictional, as are their figures, events and articles.',
+    ja: 'サンプルの学校とその情報は、すべて架空です',
+    en: 'Sample schools and all their data are fictional.',
   },
 });

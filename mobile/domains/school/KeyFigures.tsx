@@ -3,7 +3,7 @@ import type { SchoolSummary } from '@kayoeru/contract/school';
 import type { ReactNode } from 'react';
 import { type Figure, FigureStrip } from '@/components';
 import { useCommonText } from '@/core/text/common';
-import { NO_FIGURE, useFormats } from '@/core/text/format';
+import { NO_FIGURE } from '@/core/text/format';
 import { defineTexts } from '@/core/text/texts';
 import { useProfile } from '../profile/hooks';
 import { useScaleName, useSchoolWord, useScoreSourceText, useTransfersText } from './vocabulary';
@@ -16,7 +16,6 @@ export function KeyFigures({ school }: { school: SchoolSummary | undefined }): R
   const scaleName = useScaleName();
   const sourceText = useScoreSourceText();
   const transfersText = useTransfersText();
-  const { facts } = useFormats();
   const { scoreScale, homeStation } = useProfile();
   const { score, scoreSource, commute } = school ?? {};
 
@@ -25,13 +24,12 @@ export function KeyFigures({ school }: { school: SchoolSummary | undefined }): R
     value: String(score ?? NO_FIGURE),
     note: scoreSource ? sourceText(scoreSource) : undefined,
   };
-  const remarks =
-    commute && facts(commute.estimated && common('estimate'), scoreSource && transfersText(commute.transfers));
+  const remarks = commute && [scoreSource && transfersText(commute.transfers), commute.estimated && common('estimate')];
   const minutes: Figure = {
     label: word('commute'),
     value: String(commute?.minutes ?? NO_FIGURE),
     unit: commute ? word('minutesUnit') : undefined,
-    note: remarks || word('fromStation', { station: homeStation?.name ?? '' }),
+    note: remarks?.filter(Boolean).join(t('and')) || word('fromStation', { station: homeStation?.name ?? '' }),
   };
   const departure: Figure = {
     label: word('leaveHome'),
@@ -50,6 +48,7 @@ export function KeyFigures({ school }: { school: SchoolSummary | undefined }): R
 }
 
 const useText = defineTexts({
+  and: { ja: '・', en: '\n' },
   allowance: { ja: '駅まで{{count}}分込み', en: '{{count}} min to station' },
   transfers: { ja: '乗換', en: 'Transfers' },
   times: { ja: '回', en: '' },

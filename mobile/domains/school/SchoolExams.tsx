@@ -2,12 +2,13 @@ import { type ExamSession, SCORE_SCALES, seasonOf } from '@kayoeru/contract/exam
 import { type SchoolDetail, appliesToChild } from '@kayoeru/contract/school';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
-import { Badge, Card, Column, FigureStrip, Prompt, Row, Section, Text } from '@/components';
-import { NO_FIGURE, useFormats } from '@/core/text/format';
+import { Badge, Card, Column, Prompt, Row, Section, Text } from '@/components';
+import { useFormats } from '@/core/text/format';
 import { defineTexts } from '@/core/text/texts';
 import { useOpenLink } from '../browser/links';
 import { useScaleChoiceText } from '../history/texts';
 import { useProfile } from '../profile/hooks';
+import { LeadingFigure } from './LeadingFigure';
 import { useGenderName, useSchoolWord, useSlotName, useSubjectsName } from './vocabulary';
 
 /** The sittings that the child could take, by date. */
@@ -38,6 +39,7 @@ export function SchoolExams({ school }: { school: SchoolDetail }): ReactNode {
   );
 }
 
+/** Its score on the user's own scale is the large one. */
 function SittingCard({ sitting }: { sitting: ExamSession }): ReactNode {
   const word = useSchoolWord();
   const slotName = useSlotName();
@@ -45,22 +47,31 @@ function SittingCard({ sitting }: { sitting: ExamSession }): ReactNode {
   const scaleName = useScaleChoiceText();
   const subjectsName = useSubjectsName();
   const { day, facts } = useFormats();
+  const { scoreScale } = useProfile();
   const { date, slot, sex, returnee, label, subjects, scores } = sitting;
-  const figures = SCORE_SCALES.map((scale) => ({ label: scaleName(scale), value: String(scores[scale] ?? NO_FIGURE) }));
+  const others = SCORE_SCALES.filter((scale) => scale !== scoreScale && scale in scores);
   return (
     <Card role="listitem" padding="md" gap="sm">
-      <Column>
-        <Row wrap>
-          <Text variant="heading">{day(date)}</Text>
-          {slot && <Badge label={slotName(slot)} tint={slot === 'am' ? 'blue' : 'amber'} />}
-          {sex && <Badge label={sexName(sex)} />}
-          {returnee && <Badge label={word('returnee')} tint="violet" />}
+      <Row>
+        <Column grow>
+          <Row wrap gap="xs">
+            <Text variant="heading">{day(date)}</Text>
+            {slot && <Badge label={slotName(slot)} tint={slot === 'am' ? 'blue' : 'amber'} />}
+            {returnee && <Badge label={word('returnee')} tint="violet" />}
+          </Row>
+          <Text variant="small" tone="muted">
+            {facts(label, sex && sexName(sex), subjects.map((subject) => subjectsName(subject)).join(' / '))}
+          </Text>
+        </Column>
+        {scoreScale in scores && <LeadingFigure value={String(scores[scoreScale])} caption={scaleName(scoreScale)} />}
+      </Row>
+      {others.length > 0 && (
+        <Row wrap gap="xs">
+          {others.map((scale) => (
+            <Badge key={scale} label={`${scaleName(scale)} ${scores[scale]}`} />
+          ))}
         </Row>
-        <Text variant="small" tone="muted">
-          {facts(label, subjects.map((subject) => subjectsName(subject)).join(' / '))}
-        </Text>
-      </Column>
-      {Object.keys(scores).length > 0 && <FigureStrip figures={figures} />}
+      )}
     </Card>
   );
 }

@@ -9,6 +9,7 @@ import { themedStyles } from '@/core/theme/theme';
 import { corner, size, space } from '@/tokens';
 import { CommuteFacts } from '../commute/CommuteFacts';
 import { FavoriteButton } from '../favorite/FavoriteButton';
+import { LeadingFigure } from './LeadingFigure';
 import { SchoolTile } from './SchoolTile';
 import { useSchoolKind, useSchoolWord, useScoreSourceText } from './vocabulary';
 
@@ -38,7 +39,7 @@ export function SchoolRow({ school, picked, onPress }: Props): ReactNode {
               {kindOf(school)}
             </Text>
           </Column>
-          <LeadingFigure school={school} />
+          <ScoreOrMinutes school={school} />
         </Row>
         <View style={styles.besideCorner}>
           <CommuteFacts commute={school.commute} withMinutes={school.score !== null} />
@@ -55,28 +56,14 @@ export function SchoolRow({ school, picked, onPress }: Props): ReactNode {
   );
 }
 
-/** The score or, for a school that has none, the minutes. */
-function LeadingFigure({ school: { score, scoreSource, commute } }: { school: SchoolSummary }): ReactNode {
+function ScoreOrMinutes({ school: { score, scoreSource, commute } }: { school: SchoolSummary }): ReactNode {
   const word = useSchoolWord();
   const common = useCommonText();
   const sourceText = useScoreSourceText();
-  if (!scoreSource && !commute) return null;
-  const minutesCaption = commute?.estimated ? common('estimate') : word('commute');
-  return (
-    <Column align="flex-end">
-      <Text variant="figure" maxFontSizeMultiplier={1.3}>
-        {score ?? commute?.minutes}
-        {score === null && (
-          <Text variant="caption" tone="muted">
-            {word('minutesUnit')}
-          </Text>
-        )}
-      </Text>
-      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
-        {scoreSource ? sourceText(scoreSource) : minutesCaption}
-      </Text>
-    </Column>
-  );
+  if (scoreSource) return <LeadingFigure value={String(score)} caption={sourceText(scoreSource)} />;
+  if (!commute) return null;
+  const caption = commute.estimated ? common('estimate') : word('commute');
+  return <LeadingFigure value={String(commute.minutes)} unit={word('minutesUnit')} caption={caption} />;
 }
 
 const useStyles = themedStyles((palette) => ({

@@ -1,17 +1,13 @@
-import type { SchoolDetail, SchoolSummary } from '@kayoeru/contract/school';
+import type { SchoolDetail } from '@kayoeru/contract/school';
 import { router, useLocalSearchParams } from 'expo-router';
-import Globe from 'lucide-react-native/icons/globe';
 import { type ComponentType, type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import { BackHeader, Column, Loaded, OfflineNotice, PillTabs, RoundButton, Screen, optionsOf } from '@/components';
-import { useFormats } from '@/core/text/format';
+import { Column, Loaded, OfflineNotice, PillTabs, Screen, optionsOf } from '@/components';
 import { defineTexts } from '@/core/text/texts';
 import { themedStyles } from '@/core/theme/theme';
 import { gutter, space } from '@/tokens';
-import { useOpenLink } from '../browser/links';
 import { SchoolCommute } from '../commute/SchoolCommute';
 import { SchoolEvents } from '../event/SchoolEvents';
-import { FavoriteButton } from '../favorite/FavoriteButton';
 import { MemoEditor } from '../favorite/MemoEditor';
 import { SchoolHistory } from '../history/SchoolHistory';
 import { SchoolInterviews } from '../interview/SchoolInterviews';
@@ -22,8 +18,8 @@ import { KeyFigures } from './KeyFigures';
 import { SCHOOL_TABS, type SchoolTab } from './links';
 import { schoolApi } from './repository';
 import { SchoolExams } from './SchoolExams';
+import { LongName, SchoolHeader } from './SchoolHeader';
 import { NearestStations, SchoolCaveats, SchoolFacts, SchoolRatings } from './SchoolOverview';
-import { useSchoolKind, useSchoolWord } from './vocabulary';
 
 const PARTS: Record<SchoolTab, ComponentType<{ school: SchoolDetail }>[]> = {
   overview: [SchoolCaveats, SchoolCommute, SchoolRatings, NearestStations, SchoolFacts, SchoolNews, SchoolInterviews],
@@ -50,9 +46,10 @@ export function SchoolScreen(): ReactNode {
   }
 
   return (
-    <Screen scrolls={false} header={<Head school={summary} site={remote.data?.officialUrl} />}>
+    <Screen scrolls={false} header={<SchoolHeader school={summary} site={remote.data?.officialUrl} />}>
       <ScrollView ref={page} tabIndex={0} stickyHeaderIndices={[1]} keyboardShouldPersistTaps="handled">
         <View style={styles.figures}>
+          {summary && <LongName school={summary} />}
           {summary && <KeyFigures school={remote.data || glimpse?.hasOwnFigures ? summary : undefined} />}
         </View>
         <View style={styles.tabs}>
@@ -76,29 +73,9 @@ export function SchoolScreen(): ReactNode {
   );
 }
 
-function Head({ school, site }: { school?: SchoolSummary; site?: string | null }): ReactNode {
-  const word = useSchoolWord();
-  const kindOf = useSchoolKind();
-  const openLink = useOpenLink();
-  const { facts } = useFormats();
-  if (!school) return <BackHeader />;
-  return (
-    <BackHeader
-      title={school.name}
-      subtitle={facts(kindOf(school), school.fictional && word('fictional'))}
-      actions={
-        <>
-          {site && <RoundButton icon={Globe} label={word('officialSite')} onPress={() => openLink(site)} />}
-          <FavoriteButton school={school} />
-        </>
-      }
-    />
-  );
-}
-
 const useText = defineTexts({
   tabs: { ja: '学校の情報', en: 'About the school' },
-  overview: { ja: '概要', en: 'Overview' },
+  overview: { ja: '概要', en: 'About' },
   history: { ja: '推移', en: 'History' },
   exams: { ja: '入試', en: 'Exams' },
   events: { ja: 'イベント', en: 'Events' },
@@ -106,7 +83,7 @@ const useText = defineTexts({
 });
 
 const useStyles = themedStyles((palette) => ({
-  figures: { paddingHorizontal: gutter, paddingBottom: space.xs },
+  figures: { gap: space.sm, paddingHorizontal: gutter, paddingBottom: space.xs },
   tabs: { paddingVertical: space.xs, backgroundColor: palette.page },
   content: { paddingHorizontal: gutter, paddingTop: space.sm, paddingBottom: space.huge },
 }));

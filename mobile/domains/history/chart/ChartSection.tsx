@@ -49,7 +49,7 @@ function ChoiceStrip<Value>({ label, options, value, onChange }: OneOf<Value>): 
             role="radio"
             aria-checked={isChosen}
             onPress={() => choose(option.value)}
-            style={styles.option}
+            style={[styles.option, options.length === 1 && styles.lone]}
           >
             <Text variant="small" bold={isChosen} tone={isChosen ? 'accent' : 'muted'} align="center">
               {option.label}
@@ -100,6 +100,7 @@ const useStyles = themedStyles((palette) => ({
     minHeight: size.target,
     paddingHorizontal: space.xxs,
   },
+  lone: { flexGrow: 0, paddingHorizontal: space.md },
   underline: {
     position: 'absolute',
     left: space.sm,

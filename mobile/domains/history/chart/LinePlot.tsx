@@ -45,7 +45,7 @@ export function LinePlot({ years, lines, unit, axisFor }: LinePlotProps): ReactN
   const tops = labels.map(({ labelTop }) => labelTop);
   const margin = {
     top: Math.max(space.md, -Math.min(...tops)),
-    bottom: Math.max(space.sm, Math.max(...tops) + chartSize.valueLabel - height),
+    bottom: Math.max(space.sm, Math.max(...tops) + chartSize.valueLabel + space.xs - height),
     left: chartSize.axisLabels,
   };
 
