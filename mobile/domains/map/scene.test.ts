@@ -107,3 +107,22 @@ test('of schools on one campus a favourite has the label, then the highest score
     undefined,
   ]);
 });
+
+test('a school just beside home keeps its label, which still covers it', () => {
+  const scene = sceneOf(pinsOf([school('near', 10)], 60, []));
+  const { home, pins } = layOutMarks(scene, { x: 0, y: 0, scale: 1 / 50 }, VIEW);
+  const [label] = pins;
+  expect(label.look).toBe('label');
+  expect(overlaps(label, home)).toBe(false);
+  expect(overlaps(label, { x: label.pin.x / 50, y: label.pin.y / 50, width: 0, height: 0 })).toBe(true);
+});
+
+test('a lesser station is named only far from the others', () => {
+  const faraway = Array.from({ length: 200 }, (_, rank) => ({ x: 90_000, y: rank, text: '遠方' }));
+  const stations = [{ x: 5000, y: 0, text: '主要' }, ...faraway, { x: 5000, y: 6000, text: '隣' }];
+  const { names } = layOutMarks(sceneOf([]), { x: 0, y: 0, scale: 1 / 100 }, VIEW, [
+    ...stations,
+    { x: 5000, y: 20_000, text: '郊外' },
+  ]);
+  expect(names.map(({ text }) => text)).toEqual(['主要', '郊外']);
+});

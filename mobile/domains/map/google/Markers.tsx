@@ -67,7 +67,7 @@ function Picture({ box, scale, place, children, ...marker }: PictureProps): Reac
     return () => clearTimeout(timer);
   }, []);
   const [width, height] = [box.width + 2 * BLEED, box.height + 2 * BLEED];
-  const anchor = { x: 0.5, y: 0.5 + (place.y * scale - box.y) / height };
+  const anchor = { x: 0.5 + (place.x * scale - box.x) / width, y: 0.5 + (place.y * scale - box.y) / height };
   return (
     <Marker {...marker} coordinate={toLatLng(place)} anchor={anchor} tracksViewChanges={!isDrawn}>
       <View collapsable={false} style={{ width, height, padding: BLEED }}>

@@ -16,8 +16,10 @@ const GAP = { any: 1, labels: 11, bandLabels: 24, nearLabels: 3, stations: 26, l
 const NEAR_SCALE = 1 / 25;
 /** The stations that people find their way by. From afar they are named before any pin is labelled. */
 const LANDMARKS = 8;
-/** How many stations are worth naming at a scale of one point to 100 m. Lesser ones are named where those are few. */
+/** How many stations are worth naming at a scale of one point to 100 m. */
 const STATIONS_AT_100_METRES = 120;
+/** So many times more may be named far from any of those, as in the country. */
+const LESSER_TO_NOTABLE = 12;
 
 /** Gives as many pins as fit a label and then a name, none overlapping another. The rest are dots. */
 export function layOutMarks(scene: Scene, camera: Camera, view: Size, stations: readonly StationName[] = []): Marks {
@@ -39,7 +41,7 @@ export function layOutMarks(scene: Scene, camera: Camera, view: Size, stations: 
   );
   const [chosenDots, otherDots] = partition(dots, ({ pin }) => pin.school.id === scene.chosenId);
   const chosen = chosenDots.map(chosenMark);
-  const board: Board = { taken: [home, ...chosen], labels: [...chosen], stations: [], dots, route };
+  const board: Board = { home, taken: [home, ...chosen], labels: [...chosen], stations: [], dots, route };
 
   const [favorites, rest] = partition(otherDots, ({ pin }) => pin.isFavorite);
   const labelled = favorites.map((dot) => labelPin(board, dot, scale));
@@ -49,7 +51,7 @@ export function layOutMarks(scene: Scene, camera: Camera, view: Size, stations: 
   const toName = pins.filter(({ look, pin }) => look === 'label' && (isDetailed || pin.isFavorite));
   const schoolNames = toName.flatMap((label) => nameSchool(board, label) ?? []);
   const notable = STATIONS_AT_100_METRES * (scale * 100) ** 2;
-  stations.forEach((station, rank) => {
+  stations.slice(0, notable * LESSER_TO_NOTABLE).forEach((station, rank) => {
     const spot = at(station, square(0));
     if (rank < landmarks || !isShown(spot)) return;
     if (rank < notable || isClear(spot, board.stations, GAP.lesserStations)) {
@@ -60,7 +62,7 @@ export function layOutMarks(scene: Scene, camera: Camera, view: Size, stations: 
 }
 
 /** What has been placed so far. `taken` holds all that nothing may cover. */
-type Board = Record<'taken' | 'labels' | 'dots' | 'route', Box[]> & { stations: NameMark[] };
+type Board = Record<'taken' | 'labels' | 'dots' | 'route', Box[]> & { home: Box; stations: NameMark[] };
 
 /** Takes the first of the places that is free. */
 function claim<Mark extends Box>({ taken, route }: Board, places: readonly Mark[]): Mark | undefined {
@@ -78,10 +80,20 @@ function labelPin(board: Board, dot: PinMark, scale: number): PinMark {
   const isNear = scale >= NEAR_SCALE;
   const gapAfar = dot.pin.isInBand ? GAP.bandLabels : GAP.labels;
   const gap = isNear || dot.pin.isFavorite ? GAP.nearLabels : gapAfar;
-  const places = stacked(wanted, isNear ? [0, -1.2, 1.2] : [0]).filter((box) => isClear(box, board.labels, gap));
+  const places = stacked(leaningFrom(board.home, wanted), isNear ? [0, -1.2, 1.2] : [0]).filter((box) =>
+    isClear(box, board.labels, gap),
+  );
   const label = claim(board, places);
   if (label) board.labels.push(label);
   return label ?? dot;
+}
+
+/** The nearest schools matter most, so a label that would touch home leans away, and still covers its school. */
+function leaningFrom(home: Box, label: PinMark): PinMark {
+  if (!overlaps(label, home, GAP.any)) return label;
+  const x = label.x + (Math.sign(label.x - home.x) * (label.width - mapSize.dot)) / 2;
+  const y = label.y + (Math.sign(label.y - home.y) * (label.height - mapSize.dot)) / 2;
+  return { ...label, x, y };
 }
 
 function nameStation(board: Board, wanted: NameMark, { mayCoverDots }: { mayCoverDots: boolean }): void {
