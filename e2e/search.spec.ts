@@ -158,3 +158,15 @@ test('two to four results are picked and compared', async ({ server, openApp }) 
     (url) => url.pathname === '/compare' && url.searchParams.get('ids') === 'Aoba,Chigusa,Daichi',
   );
 });
+
+test('one tap chooses every exam day of January', async ({ server, openApp }) => {
+  const dates = { Tochigi: '2026-11-21', Saitama: '2027-01-10', Chiba: '2027-01-20', Tokyo: '2027-02-01' };
+  for (const [index, [name, date]] of Object.entries(dates).entries())
+    await addSchoolAway(server.db, name, 20 + index, { sittings: [{ date }] });
+  const page = await openApp(await server.signIn(AT_HOME), '/search');
+
+  await press(page, 'Exam dates');
+  await press(page, 'Choose all of January');
+  await press(page, 'Show 2 schools');
+  await expectListed(page, ['Saitama', 'Chiba']);
+});

@@ -1,7 +1,7 @@
 import { EXAM_SUBJECTS, SCORE_SCALES } from '@kayoeru/contract/exam';
-import { intersection, union } from 'es-toolkit/array';
+import { difference, intersection, isSubset, union } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
-import { ChooseAny, ChooseOne, Select, Text, optionsOf } from '@/components';
+import { ChooseAny, ChooseOne, LinkButton, Row, Select, Text, optionsOf } from '@/components';
 import { defineTexts } from '@/core/text/texts';
 import { useProfile } from '../../profile/hooks';
 import { useScaleName, useSubjectsName } from '../../school/vocabulary';
@@ -60,13 +60,21 @@ export function ExamDatesField({ name, query, change }: FieldProps): ReactNode {
       </Text>
     );
   }
+  const choose = (dates: string[]): void => change({ examDates: intersection(offered, dates) });
+  const january = offered.filter((date) => date.includes('-01-'));
+  const hasJanuary = isSubset(chosen, january);
   return (
-    <ChooseAny
-      label={name}
-      options={optionsOf(offered, dateName)}
-      values={chosen}
-      onChange={(dates) => change({ examDates: intersection(offered, dates) })}
-    />
+    <>
+      <ChooseAny label={name} options={optionsOf(offered, dateName)} values={chosen} onChange={choose} />
+      {january.length > 1 && (
+        <Row>
+          <LinkButton
+            label={t(hasJanuary ? 'dropJanuary' : 'addJanuary')}
+            onPress={() => choose(hasJanuary ? difference(chosen, january) : union(chosen, january))}
+          />
+        </Row>
+      )}
+    </>
   );
 }
 
@@ -97,5 +105,7 @@ const useText = defineTexts({
   scale: { ja: '偏差値の基準', en: 'Score scale' },
   minimum: { ja: '偏差値の下限', en: 'Minimum score' },
   maximum: { ja: '偏差値の上限', en: 'Maximum score' },
+  addJanuary: { ja: '1月をすべて選ぶ', en: 'Choose all of January' },
+  dropJanuary: { ja: '1月をすべて外す', en: 'Remove all of January' },
   noDates: { ja: '入試日程はまだ登録されていません。', en: 'No exam dates are listed yet.' },
 });
