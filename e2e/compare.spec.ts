@@ -118,3 +118,12 @@ test('facts that no school has are named, and take no row', async ({ server, ope
   await expect(page.getByRole('rowheader')).toHaveText(['Commute', 'Transfers', 'Leave home']);
   await expect(page.getByText(/Not listed for any of these schools: Score.*Returnee exam/)).toBeVisible();
 });
+
+test('of three lines, only the newest figure of each is written', async ({ server, openApp }) => {
+  const parent = await setUp(server);
+  await addScores(server.db, 'bare', [52, 53, 54, 55, 53, null]);
+  const page = await openApp(parent, '/compare?ids=moon,aoi,bare');
+  await expect
+    .poll(() => readChart(page.getByRole('region', { name: 'Score history' }).getByRole('img')))
+    .toMatchObject({ labels: ['', '', '', '', '53', '58 57'], faults: [] });
+});

@@ -40,7 +40,7 @@ export function PlacementComparison({ entrants }: { entrants: readonly Entrant[]
     >
       {(view) => (
         <>
-          <Lines view={view} years={years} lines={lines} unit={unit} axisFor={shareAxis} />
+          <Lines view={view} years={years} lines={lines} unit={unit} axisFor={shareAxis} mayTangle />
           <Text variant="caption" tone="muted">
             {t('sum')}
           </Text>

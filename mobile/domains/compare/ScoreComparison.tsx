@@ -50,7 +50,7 @@ export function ScoreComparison({ entrants }: { entrants: readonly Entrant[] }):
     >
       {(view) => (
         <>
-          <Lines view={view} years={years} lines={lines} unit={unit} axisFor={scoreAxis} />
+          <Lines view={view} years={years} lines={lines} unit={unit} axisFor={scoreAxis} mayTangle />
           {picksSex && <SexSwitch value={sex} onChange={setSex} />}
         </>
       )}

@@ -22,9 +22,11 @@ export interface LinePlotProps {
   lines: readonly Line[];
   unit: Unit;
   axisFor: (figures: number[]) => Axis;
+  /** The lines may tangle, so where there are more than two, only the newest figure of each is written. */
+  mayTangle?: boolean;
 }
 
-export function LinePlot({ years, lines, unit, axisFor }: LinePlotProps): ReactNode {
+export function LinePlot({ years, lines, unit, axisFor, mayTangle }: LinePlotProps): ReactNode {
   const summary = useSummary(years, lines, unit);
   const axis = axisFor(lines.flatMap(({ figures }) => knownFigures(figures)));
   const height = lines.length > 2 ? chartSize.tallPlot : chartSize.plot;
@@ -35,11 +37,15 @@ export function LinePlot({ years, lines, unit, axisFor }: LinePlotProps): ReactN
       return figure === null ? [] : { line, column, figure, y: (height * (axis.max - figure)) / (axis.max - axis.min) };
     }),
   );
+  const isCrowded = mayTangle && columns.some(({ length }) => length > 2);
+  const isWritten = ({ line, column }: { line: Line; column: number }): boolean =>
+    !isCrowded || knownFigures(line.figures.slice(column + 1)).length === 0;
   // Lines that meet share one label, which then takes neither's colour.
   const labels = columns.flatMap((points) =>
-    placeLabels(uniqBy(points, ({ figure }) => figure)).map((label) => {
-      const isTinted = lines.length > 1 && points.filter(({ figure }) => figure === label.figure).length === 1;
-      return { ...label, tone: isTinted ? label.line.tint : undefined };
+    placeLabels(uniqBy(points, ({ figure }) => figure)).flatMap((label) => {
+      const sharing = points.filter(({ figure }) => figure === label.figure);
+      const tone = lines.length > 1 && sharing.length === 1 ? label.line.tint : undefined;
+      return sharing.some(isWritten) ? { ...label, tone } : [];
     }),
   );
   const tops = labels.map(({ labelTop }) => labelTop);
