@@ -38,7 +38,7 @@ async function capture(page: Page, title: string, looks: Look[]): Promise<string
     await page.waitForTimeout(REFLOW_MS);
     const isUsual = viewport.width === USUAL.width;
     const path = `screenshots/${title}.${colorScheme}.${viewport.width}.png`;
-    await page.screenshot({ path, scale: isUsual ? 'device' : 'css' });
+    await page.screenshot({ path, animations: 'disabled', scale: isUsual ? 'device' : 'css' });
     if (isUsual) barriers.push(...(await findBarriers(page)));
   }
   return barriers;

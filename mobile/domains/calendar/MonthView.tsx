@@ -43,7 +43,6 @@ export function MonthView({ entries, now }: { entries: readonly DayEntry[]; now:
         </Row>
         <MonthGrid byDay={byDay} today={today} chosen={chosen} onChoose={pick} onTurn={turn} />
       </Column>
-      <Legend />
       <Column role="region" aria-label={formats.day(chosen)} gap="sm">
         <DayHeading day={chosen} today={today} />
         {byDay[chosen]?.map((entry) => <EntryRow key={entry.key} mixed entry={entry} now={now} />) ?? (
@@ -55,6 +54,7 @@ export function MonthView({ entries, now }: { entries: readonly DayEntry[]; now:
           </Column>
         )}
       </Column>
+      <Legend />
     </Column>
   );
 }

@@ -30,6 +30,7 @@ export function AlertSwitches({ event, now }: { event: SchoolEvent; now: Date })
   if (isPast(event, now)) return <Notice icon={BellOff} message={line} />;
   return (
     <Column gap="sm">
+      {!situation.isFavorite && <FavoriteRemedy schoolId={event.schoolId} />}
       <RowGroup>
         <SwitchRow
           bold
@@ -53,7 +54,6 @@ export function AlertSwitches({ event, now }: { event: SchoolEvent; now: Date })
           );
         })}
       </RowGroup>
-      {!situation.isFavorite && <FavoriteRemedy schoolId={event.schoolId} />}
       <CategoryRemedy topics={ALERT_TOPICS.filter((topic) => silenceOf(topic, situation) === 'category_off')} />
       {outlook.next !== 'nothing' && <PermissionNotice />}
     </Column>

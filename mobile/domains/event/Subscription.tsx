@@ -113,7 +113,7 @@ function LiveLink({ url, busy, onRevoke }: { url: string; busy: boolean; onRevok
 
 const useText = defineTexts({
   title: { ja: 'カレンダーアプリと連携', en: 'Subscribe in your calendar' },
-  detail: { ja: '家族とも予定を共有できます', en: 'For the other parent’s phone too' },
+  detail: { ja: '家族とも予定を共有できます', en: 'The other parent can, too' },
   about: {
     ja: '保存したイベントが、いつものカレンダーアプリに表示され、日時の変更も反映されます。リンクを知っている人は誰でも予定を見られるので、家族だけに伝えてください。',
     en: 'Your saved events appear in your usual calendar app, and follow any changes. Anyone with the link can see them, so keep it in the family.',
