@@ -1,3 +1,4 @@
+import { DarkTheme, DefaultTheme, ThemeProvider as RouterThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
@@ -34,12 +35,20 @@ const PAPER_THEMES: Record<Scheme, MD3Theme> = {
   dark: paperTheme(MD3DarkTheme, PALETTES.dark, PALETTES.light),
 };
 
+// The router's ground shows between two pages as one slides over the other.
+const ROUTER_THEMES: Record<Scheme, Theme> = {
+  light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: PALETTES.light.page } },
+  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: PALETTES.dark.page } },
+};
+
 /** Follows the system's light or dark setting. */
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <SchemeContext value={scheme}>
-      <PaperProvider theme={PAPER_THEMES[scheme]}>{children}</PaperProvider>
+      <PaperProvider theme={PAPER_THEMES[scheme]}>
+        <RouterThemeProvider value={ROUTER_THEMES[scheme]}>{children}</RouterThemeProvider>
+      </PaperProvider>
       <StatusBar />
     </SchemeContext>
   );

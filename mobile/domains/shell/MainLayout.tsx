@@ -5,11 +5,9 @@ import { AlertReceiver } from '../notification/AlertReceiver';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { ProfileContext, useRemoteProfile } from '../profile/hooks';
 import { KeepFresh } from './KeepFresh';
-import { useStackOptions } from './stack-options';
 
 /** Everything behind sign-in. Its screens can count on a profile. */
 export function MainLayout(): ReactNode {
-  const options = useStackOptions();
   const profile = useRemoteProfile();
   if (!profile.data) {
     return (
@@ -23,7 +21,7 @@ export function MainLayout(): ReactNode {
       {profile.data.homeStation ? (
         <>
           <KeepFresh />
-          <Stack screenOptions={options} />
+          <Stack screenOptions={{ headerShown: false }} />
           <AlertReceiver />
         </>
       ) : (

@@ -9,7 +9,6 @@ import { useTypeface } from '@/core/theme/fonts';
 import { useNoteWantedPage } from '../auth/wanted-page';
 import { LanguageFollower } from '../profile/language';
 import { Providers } from './Providers';
-import { useStackOptions } from './stack-options';
 
 void preventAutoHideAsync();
 
@@ -22,7 +21,6 @@ export function RootLayout(): ReactNode {
 }
 
 function RootStack(): ReactNode {
-  const options = useStackOptions();
   const isSignedIn = useAppSelector(selectToken) !== null;
   const hasTypeface = useTypeface();
   const isReady = useAppSelector(selectIsRestored) && hasTypeface;
@@ -34,7 +32,7 @@ function RootStack(): ReactNode {
   if (!isReady) return null;
   return (
     <>
-      <Stack screenOptions={options}>
+      <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={isSignedIn}>
           <Stack.Screen name="(main)" />
           <Stack.Screen name="+not-found" />
