@@ -6,7 +6,7 @@ import { type SessionState, selectToken, tokenRefused } from '../store/session';
 import type { Failure } from './failure';
 
 /** Empty on the web, where the server is the page's own origin. */
-export const SERVER_URL = (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/+$/, '');
+const SERVER_URL = (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/+$/, '');
 
 const http = axios.create({
   baseURL: `${SERVER_URL}/api`,
@@ -27,7 +27,7 @@ export interface Caller {
   dispatch: (action: UnknownAction) => unknown;
 }
 
-export type ApiResult<Reply> = { data: Reply; error?: undefined } | { data?: undefined; error: Failure };
+type ApiResult<Reply> = { data: Reply; error?: undefined } | { data?: undefined; error: Failure };
 
 /** Calls the backend as the signed-in user. It never throws. */
 export async function callApi<Reply = unknown>(request: ApiRequest, caller: Caller): Promise<ApiResult<Reply>> {

@@ -21,5 +21,9 @@ export function watchConnection(store: AppStore): void {
     for (const event of ['online', 'offline']) window.addEventListener(event, () => void NetInfo.refresh());
   }
 
-  AppState.addEventListener('change', (state) => store.dispatch(state === 'active' ? onFocus() : onFocusLost()));
+  AppState.addEventListener('change', (state) => {
+    // iOS tells an app nothing of the network while it is in the background.
+    if (state === 'active') void NetInfo.refresh();
+    store.dispatch(state === 'active' ? onFocus() : onFocusLost());
+  });
 }
