@@ -1,8 +1,6 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { runInThisContext } from 'node:vm';
 import { act, renderHook } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { startNodeService } from '@/test/node-service';
 import { clientIdFor, useGooglePrompt } from './google';
 import { redirectSystemPath } from './google-redirect';
 
@@ -17,19 +15,12 @@ jest.mock(require.resolve('expo-crypto', { paths: [require.resolve('expo-auth-se
     digestStringAsync: async (algorithm, text, { encoding }) => createHash(algorithm).update(text).digest(encoding),
   };
 });
-globalThis.fetch = runInThisContext('fetch');
-
-// The issuer is Node code, which cannot load among a phone's modules.
-const RUN_ISSUER = `import { openGoogleStandIn } from '@kayoeru/dev/stand-ins/google';
-  console.log(JSON.stringify((await openGoogleStandIn()).verifier.client));`;
-
-let issuerProcess;
+const starting = startNodeService(`import { openGoogleStandIn } from '@kayoeru/dev/stand-ins/google';
+  process.send((await openGoogleStandIn()).verifier.client);`);
 let issuer;
 beforeAll(async () => {
-  issuerProcess = spawn(process.execPath, ['--import=tsx', '--input-type=module', '--eval', RUN_ISSUER]);
-  issuer = JSON.parse(await once(issuerProcess.stdout, 'data'));
+  issuer = await starting;
 });
-afterAll(() => void issuerProcess.kill());
 
 async function chooseAccount(url) {
   const headers = { 'content-type': 'application/x-www-form-urlencoded' };

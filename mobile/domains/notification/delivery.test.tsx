@@ -76,6 +76,7 @@ function launch(initialUrl = '/') {
   const routes = {
     _layout: RootLayout,
     'sign-in': nothing,
+    '+not-found': nothing,
     '(main)/_layout': mainLayout,
     '(main)/(tabs)/_layout': nothing,
     '(main)/(tabs)/index': nothing,
