@@ -15,7 +15,7 @@ if (!publicHost) {
 await runDevServer({ listenOn: '0.0.0.0', publicHost }, async (publicUrl, signal) => {
   const [sdk] = expo.version.split('.');
   console.log(
-    `  On a phone on this network, scan the code below with Expo Go for SDK ${sdk}, or with a development build.\n` +
+    `  On a phone on this network, scan the code below with Expo Go for SDK ${sdk}.\n` +
       '  The Expo Go of the app stores may be for another SDK. https://expo.dev/go has the others.\n',
   );
   const bundler = spawn(process.execPath, [EXPO_CLI, 'start', '--go'], {
