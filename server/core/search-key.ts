@@ -88,8 +88,7 @@ export function nameSearch<Item>(
 }
 
 function rankOf(keys: readonly string[], wanted: string): number {
-  if (wanted === '') return NOT_FOUND;
+  if (wanted === '' || !keys.some((key) => key.includes(wanted))) return NOT_FOUND;
   if (keys.includes(wanted)) return 1;
-  if (keys.some((key) => key.startsWith(wanted))) return 2;
-  return keys.some((key) => key.includes(wanted)) ? 3 : NOT_FOUND;
+  return keys.some((key) => key.startsWith(wanted)) ? 2 : 3;
 }

@@ -6,7 +6,8 @@ import { FAILS, MEETS, type Verdict, both, either, hasAnyOf, isOneOf, isTrue, is
 // Each filter reads the query once, and gives the test that every school is put to.
 
 export function factsFilter(query: SchoolQuery): (school: Prospect) => Verdict {
-  const { types, genders, prefectures, minPassRate, returnee } = query;
+  const { minPassRate, returnee } = query;
+  const [types, genders, prefectures] = [new Set(query.types), new Set(query.genders), new Set(query.prefectures)];
   return (school) => {
     const kind = both(isOneOf(school.type, types), isOneOf(school.gender, genders));
     const place = isOneOf(school.prefecture, prefectures);
@@ -24,7 +25,8 @@ interface SittingsVerdict {
 
 /** One sitting must meet the date, subject and score filters together. */
 export function sittingsFilter(query: SchoolQuery): (sittings: readonly OpenSitting[]) => SittingsVerdict {
-  const { examDates, subjects, minScore, maxScore } = query;
+  const { minScore, maxScore } = query;
+  const [examDates, subjects] = [new Set(query.examDates), new Set(query.subjects)];
   const fitOf = (sitting: OpenSitting): Verdict =>
     both(hasAnyOf(sitting.dates, examDates), hasAnyOf(sitting.subjects, subjects));
 

@@ -17,15 +17,15 @@ export function isTrue(fact: boolean | null): Verdict {
   return fact ? MEETS : FAILS;
 }
 
-export function isOneOf<Value>(value: Value | null, chosen: readonly Value[] | undefined): Verdict {
-  if (!chosen?.length) return MEETS;
-  return value === null ? UNKNOWN : isTrue(chosen.includes(value));
+export function isOneOf<Value>(value: Value | null, chosen: ReadonlySet<Value>): Verdict {
+  if (chosen.size === 0) return MEETS;
+  return value === null ? UNKNOWN : isTrue(chosen.has(value));
 }
 
 /** An empty list of values is one that is not known. */
-export function hasAnyOf<Value>(values: readonly Value[], chosen: readonly Value[] | undefined): Verdict {
-  if (!chosen?.length) return MEETS;
-  return values.length === 0 ? UNKNOWN : isTrue(values.some((value) => chosen.includes(value)));
+export function hasAnyOf<Value>(values: readonly Value[], chosen: ReadonlySet<Value>): Verdict {
+  if (chosen.size === 0) return MEETS;
+  return values.length === 0 ? UNKNOWN : isTrue(values.some((value) => chosen.has(value)));
 }
 
 /** No figure is below zero, so a minimum of zero alone asks nothing. */

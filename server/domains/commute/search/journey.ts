@@ -61,15 +61,12 @@ export function leadTimeFrom({ starts }: Home, { leadTimes }: Destination, limit
 
 /** The latest departure, with the fewest transfers that it allows. Null if the commute would be too long. */
 export function bestDeparture(home: Home, destination: Destination, maxTransfers: number): Departure | null {
-  let minutes = destination.ways.fromStation.get(home.stationId)?.minutes ?? NO_ROUTE;
-  let transfers = 0;
-  for (let limit = 0; limit <= maxTransfers; limit++) {
-    const byTrain = leadTimeFrom(home, destination, limit);
-    if (byTrain >= minutes) continue;
-    minutes = byTrain;
-    transfers = limit;
-  }
-  return minutes > LONGEST_COMMUTE ? null : { minutes, transfers };
+  const straight = destination.ways.fromStation.get(home.stationId)?.minutes ?? NO_ROUTE;
+  const minutes = Math.min(straight, leadTimeFrom(home, destination, maxTransfers));
+  if (minutes > LONGEST_COMMUTE) return null;
+  let transfers = minutes === straight ? 0 : maxTransfers;
+  while (transfers > 0 && leadTimeFrom(home, destination, transfers - 1) === minutes) transfers--;
+  return { minutes, transfers };
 }
 
 /** A journey's approaches and rides, first to last. */
