@@ -170,3 +170,23 @@ test('one tap chooses every exam day of January', async ({ server, openApp }) =>
   await press(page, 'Show 2 schools');
   await expectListed(page, ['Saitama', 'Chiba']);
 });
+
+test('a long list draws a few rows, keeps its place behind a school, and starts again for a new search', async ({
+  server,
+  openApp,
+}) => {
+  for (let minutes = 10; minutes < 70; minutes++) await addSchoolAway(server.db, `Away ${minutes}`, minutes);
+  const page = await openApp(await server.signIn(AT_HOME), '/search');
+  const row = (minutes: number) => page.getByRole('link', { name: `Away ${minutes}` });
+  for (let minutes = 10; minutes <= 40; minutes += 2) await row(minutes).scrollIntoViewIfNeeded();
+
+  await row(40).click();
+  await expect(page.getByRole('region', { name: 'Facts' })).toBeVisible();
+  expect(await page.getByRole('link', { includeHidden: true }).count()).toBeLessThan(40);
+  await press(page, 'Back');
+  await expect(row(40)).toBeInViewport();
+
+  await page.getByLabel('School name').fill('Away');
+  await expect(page.getByRole('link').first()).toContainText('Away 10');
+  await expect(row(10)).toBeInViewport();
+});

@@ -1,18 +1,19 @@
+import { mapValues } from 'es-toolkit/object';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { type Space, space } from '@/tokens';
 
 interface Props extends ViewProps {
   gap?: Space;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof aligned;
+  justify?: keyof typeof justified;
   grow?: boolean;
 }
 
 export function Column({ gap = 'none', align, justify, grow, style, ...props }: Props): ReactNode {
   return (
     <View
-      style={[{ gap: space[gap], alignItems: align, justifyContent: justify }, grow && styles.grow, style]}
+      style={[gaps[gap], align && aligned[align], justify && justified[justify], grow && styles.grow, style]}
       {...props}
     />
   );
@@ -26,4 +27,18 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   grow: { flex: 1 },
+});
+const gaps = StyleSheet.create(mapValues(space, (gap) => ({ gap })));
+const aligned = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
+const justified = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
+  'space-evenly': { justifyContent: 'space-evenly' },
 });

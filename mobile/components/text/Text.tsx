@@ -1,6 +1,7 @@
+import { mapValues } from 'es-toolkit/object';
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { usePalette } from '@/core/theme/theme';
+import { themedStyles } from '@/core/theme/theme';
 import { type Tone, type TypeStyle, colorOf, typeScale, typeface } from '@/tokens';
 
 interface Props extends TextProps {
@@ -13,11 +14,11 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', tone = 'text', bold, align, grow, style, ...props }: Props): ReactNode {
-  const color = colorOf(usePalette(), tone);
+  const ink = useInks()[tone];
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[styles[variant], bold && styles.bold, align && styles[align], grow && styles.grow, { color }, style]}
+      style={[styles[variant], bold && styles.bold, align && styles[align], grow && styles.grow, ink, style]}
       {...props}
     />
   );
@@ -29,4 +30,10 @@ const styles = StyleSheet.create({
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   grow: { flex: 1 },
+});
+
+// The web makes a sheet's styles into classes once, but converts any other style at every render.
+const useInks = themedStyles((palette) => {
+  const { tints, ...plain } = palette;
+  return mapValues({ ...plain, ...tints }, (_, tone) => ({ color: colorOf(palette, tone) }));
 });

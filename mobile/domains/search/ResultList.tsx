@@ -1,7 +1,8 @@
 import type { SchoolSummary } from '@kayoeru/contract/school';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { Activity, type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { gutter, space } from '@/tokens';
 import { SchoolRow } from '../school/SchoolRow';
 import type { AnsweredSearch } from './repository';
@@ -17,9 +18,13 @@ interface Props {
 
 type Item = SchoolSummary | 'noMatches' | 'unknownNotice';
 
-export function ResultList({ results, header, picked, onPress }: Props): ReactNode {
-  // Each search has a list of its own, which starts at the top and has its rows in reading order.
-  const search = JSON.stringify({ ...results.query, includeUnknown: undefined });
+export function ResultList({ picked, onPress, ...newest }: Props): ReactNode {
+  // A slider's thumb and the count of matches never wait for the rows.
+  const results = useDeferredValue(newest.results);
+  const header = useDeferredValue(newest.header);
+  const { edition, noteScroll } = useEdition(JSON.stringify({ ...results.query, includeUnknown: undefined }));
+  // A browser gives a covered screen no size. The list would find its rows flat, and draw them all to fill itself.
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
 
   function contentOf(item: Item): ReactNode {
     if (item === 'noMatches') return <NoMatches results={results} />;
@@ -30,19 +35,35 @@ export function ResultList({ results, header, picked, onPress }: Props): ReactNo
   }
 
   return (
-    <FlashList
-      key={search}
-      data={itemsOf(results)}
-      keyExtractor={(item) => (typeof item === 'string' ? item : `school ${item.id}`)}
-      getItemType={(item) => (typeof item === 'string' ? item : 'school')}
-      renderItem={({ item }) => <View style={styles.item}>{contentOf(item)}</View>}
-      ListHeaderComponent={header}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
-    />
+    <Activity mode={isCovered ? 'hidden' : 'visible'}>
+      <FlashList
+        key={edition}
+        data={itemsOf(results)}
+        getItemType={(item) => (typeof item === 'string' ? item : 'school')}
+        renderItem={({ item }) => <View style={styles.item}>{contentOf(item)}</View>}
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        onScroll={noteScroll}
+      />
+    </Activity>
   );
+}
+
+/**
+ * A new search fills the rows that are there, which is much faster than making them. Once scrolled, those are out of
+ * reading order, so the next search gets a new edition of the list, which starts at the top.
+ */
+function useEdition(search: string): { edition: number; noteScroll: () => void } {
+  const [edition, setEdition] = useState(0);
+  const [scrolledSearch, setScrolledSearch] = useState<string | null>(null);
+  if (scrolledSearch !== null && scrolledSearch !== search) {
+    setEdition(edition + 1);
+    setScrolledSearch(null);
+  }
+  return { edition, noteScroll: () => setScrolledSearch(search) };
 }
 
 function itemsOf({ schools, unknownCount, query }: AnsweredSearch): Item[] {

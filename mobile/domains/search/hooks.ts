@@ -1,6 +1,7 @@
 import type { SchoolQuery } from '@kayoeru/contract/search';
 import type { Remote } from '@/core/network/api';
-import { defineRemembered, useRemembered } from '@/core/store/remembered';
+import { useAppDispatch, useAppSelector } from '@/core/store/hooks';
+import { defineRemembered } from '@/core/store/remembered';
 import { useProfile } from '../profile/hooks';
 import { LastSearch, resumeSearch } from './last-search';
 import { type AnsweredSearch, searchApi } from './repository';
@@ -16,9 +17,15 @@ export interface SearchFilters {
 /** The search that the list and the map share. It survives a restart. */
 export function useSearchFilters(): SearchFilters {
   const { childSex, scoreScale } = useProfile();
-  const [last, remember] = useRemembered(lastSearch);
-  const query = resumeSearch(last, { childSex, scoreScale });
-  return { query, change: (fields) => remember({ childSex, scoreScale, query: { ...query, ...fields } }) };
+  const dispatch = useAppDispatch();
+  const query = resumeSearch(useAppSelector(lastSearch.select), { childSex, scoreScale });
+  // It reads the search when called, and so stays one function: a field that a change leaves alone is not drawn again.
+  const change = (fields: SchoolQuery): void =>
+    dispatch((_, getState) => {
+      const current = resumeSearch(lastSearch.select(getState()), { childSex, scoreScale });
+      dispatch(lastSearch.set({ childSex, scoreScale, query: { ...current, ...fields } }));
+    });
+  return { query, change };
 }
 
 const FRESH_FOR_SECONDS = 10;

@@ -1,6 +1,6 @@
 import { debounce } from 'es-toolkit/function';
-import { useState } from 'react';
-import type { ViewStyle } from 'react-native';
+import { useDeferredValue, useState } from 'react';
+import { Platform, type ViewStyle } from 'react-native';
 import {
   type AnimatedStyle,
   Easing,
@@ -34,8 +34,8 @@ export interface CameraControls {
   fling: (velocity: Point) => void;
 }
 
-/** How far the drawing reaches beyond each edge of the view, in points. */
-export const OVERSCAN = 120;
+/** How far the drawing reaches beyond each edge of the view, in points. A browser paints only the part near it. */
+export const OVERSCAN = Platform.OS === 'web' ? 360 : 120;
 const MOST_STRETCH = 1.3;
 const REST_MS = 80;
 /** The six prefectures, in metres. */
@@ -48,8 +48,10 @@ const BETWEEN = 1 / 100;
 
 /** Gestures move a finished drawing on the UI thread, and React draws it afresh only now and then. */
 export function useLiveCamera(first: Camera): LiveCamera {
-  const [drawn, setDrawn] = useState(first);
-  const [drawAtRest] = useState(() => debounce(setDrawn, REST_MS));
+  const [toDraw, setToDraw] = useState(first);
+  // A redraw gives way to each frame of the gesture.
+  const drawn = useDeferredValue(toDraw);
+  const [drawAtRest] = useState(() => debounce(setToDraw, REST_MS));
   const x = useSharedValue(first.x);
   const y = useSharedValue(first.y);
   const scale = useSharedValue(first.scale);
@@ -78,7 +80,7 @@ export function useLiveCamera(first: Camera): LiveCamera {
   };
 
   const follow = (live: Camera): void => {
-    setDrawn((last) => (hasStrayed(last, live) ? live : last));
+    setToDraw((last) => (hasStrayed(last, live) ? live : last));
     drawAtRest(live);
   };
   useAnimatedReaction(
