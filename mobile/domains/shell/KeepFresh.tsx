@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useFavorites } from '../favorite/hooks';
 import { favoriteApi } from '../favorite/repository';
 import { interviewApi } from '../interview/repository';
@@ -15,7 +15,8 @@ export function KeepFresh(): ReactNode {
   newsApi.endpoints.news.useQuerySubscription();
   interviewApi.endpoints.interviews.useQuerySubscription(undefined, { refetchOnFocus: false });
   questionApi.endpoints.questions.useQuerySubscription();
-  const favorites = useFavorites().data ?? [];
+  // The first screen is painted before these requests go out.
+  const favorites = useDeferredValue(useFavorites().data, []) ?? [];
   return favorites.slice(0, MOST_SCHOOLS_KEPT).map(({ schoolId }) => <KeepSchool key={schoolId} id={schoolId} />);
 }
 
