@@ -132,6 +132,11 @@ test.each<[string, string, string[]]>([
     ['09-25 文化祭'],
   ],
   [
+    'the same in a table',
+    `<h2>入試体験会</h2><table><tr><th>日程<td>12月19日（日）<tr><th>答案返却<td>12月24日（金）</table>`,
+    ['12-19 入試体験会'],
+  ],
+  [
     'a page whose title could be a label',
     `<title>イベント｜青葉中学校</title><div><p>JUN</p><p>12</p><p>SAT</p></div><p>学校説明会</p>`,
     ['06-12 学校説明会'],

@@ -10,15 +10,18 @@ function firstIn(fact: Fact | undefined): Fact | undefined {
   return fact?.kind === 'group' ? firstIn(fact.facts[0]) : fact;
 }
 
+const isNamelessEntry = (fact: Fact): boolean => isDated(fact) && rankOf(fact) === Infinity;
 const isLabelledDate = (fact: Fact): boolean => fact.kind === 'days' && fact.isLabelled;
 const hasTopic = (fact: Fact | undefined): boolean => fact?.kind === 'details' && fact.details.topic !== undefined;
 
 /** Beside 開催日, a date after other words, such as 当選発表, is the date of something else. */
 export function withoutOtherItems(facts: Fact[]): Fact[] {
-  const bare = facts.filter((fact) => isDated(fact) && rankOf(fact) === Infinity);
+  const bare = facts.filter(isNamelessEntry);
   if (bare.length < 2 || !bare.some((fact) => holds(fact, isLabelledDate))) return facts;
-  const others = new Set(bare.filter((fact) => hasTopic(firstIn(fact)) && !holds(fact, isLabelledDate)));
-  return facts.filter((fact) => !others.has(fact));
+  return facts.filter((fact, at) => {
+    const words = fact.kind === 'days' ? facts[at - 1] : firstIn(fact);
+    return !(isNamelessEntry(fact) && hasTopic(words) && !holds(fact, isLabelledDate));
+  });
 }
 
 /** A list may name an event in its first row only, and give just a round and a date in the next. */

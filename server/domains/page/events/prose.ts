@@ -86,7 +86,7 @@ function readDetails(text: string, isAboutEvent: boolean): Details {
   const seats = readSeats(text);
   const audience = /対象|限定|向け/.test(text) ? findAudience(text) : undefined;
   const [, statedVenue, passingVenue] = (/会場|場所|開催|実施|行い/.test(text) && VENUE_IN_PROSE.exec(text)) || [];
-  const meantFor = isAboutEvent || /公開/.test(text) ? publicOf(text) : undefined;
+  const meantFor = isAboutEvent || /公開|(?:一般|外部)の方は/.test(text) ? publicOf(text) : undefined;
   // What goes ahead is not called off with the rest of its post.
   if (seats ?? /予定(?:どおり|通り)|次回|代わり|代替/.test(text)) details.seats = seats;
   if (audience) details.audience = audience;
