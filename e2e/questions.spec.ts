@@ -78,15 +78,16 @@ test('a parent asks, the teacher answers, and the parent is told', async ({ serv
   await button(page, 'Send question').click();
   await button(page, 'Back').click();
 
-  const desk = await openApp(teacher, '/more');
+  const desk = await openApp(teacher, '/more', KEEPS_APP);
   await button(desk, 'Teacher inbox').click();
   await button(desk, '速さの問題').click();
   await desk.getByLabel('Your answer').fill('線分図から。');
   await button(desk, 'Send answer').click();
   await expect(desk.getByText('Use at least 20 characters.')).toBeVisible();
-  await desk.reload();
+  await restartOffline(desk, /(?=.*"endpointName":"inbox")(?=.*線分図から。)/);
   await button(desk, 'draft kept').click();
   await expect(desk.getByLabel('Your answer')).toHaveValue('線分図から。');
+  await desk.context().setOffline(false);
   await desk.getByLabel('Your answer').fill(AN_ANSWER.answer);
   await button(desk, 'Send answer').click();
   await expect(desk.getByText('No open questions')).toBeVisible();

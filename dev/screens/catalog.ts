@@ -1,7 +1,7 @@
 import type { Localized } from '@kayoeru/contract/language';
 
 /** `beginner` has a home station and nothing else. `newcomer` has not even that. */
-export type Visitor = 'family' | 'beginner' | 'newcomer' | 'teacher' | 'stranger';
+export type Visitor = 'family' | 'beginner' | 'newcomer' | 'teacher' | 'idleTeacher' | 'stranger';
 
 export interface Step {
   role: 'button' | 'link' | 'radio' | 'switch' | 'textbox' | 'searchbox';

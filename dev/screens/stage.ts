@@ -5,7 +5,7 @@ import { eventChanges } from '@kayoeru/server/domains/event/model';
 import { interviews } from '@kayoeru/server/domains/interview/model';
 import { notifications } from '@kayoeru/server/domains/notification/model';
 import { profiles } from '@kayoeru/server/domains/profile/model';
-import { questions } from '@kayoeru/server/domains/question/model';
+import { questions, teachers } from '@kayoeru/server/domains/question/model';
 import { and, count, desc, eq } from 'drizzle-orm';
 import { LOGINS } from '../page/logins';
 import { usualSetting } from '../sample/setting';
@@ -45,6 +45,12 @@ export async function openStage(): Promise<Stage> {
   const newcomer = await signIn(await LOGINS.newcomer.findUser(db));
   const teacher = await signIn(await LOGINS.teacher.findUser(db));
 
+  const idle = await db
+    .select({ id: profiles.id })
+    .from(profiles)
+    .innerJoin(teachers, and(eq(teachers.userId, profiles.id), eq(teachers.openCount, 0)));
+  const idleTeacher = await signIn(onlyRow(idle).id);
+
   const mostChanged = await db
     .select({ id: eventChanges.eventId })
     .from(eventChanges)
@@ -60,5 +66,5 @@ export async function openStage(): Promise<Stage> {
     ':question': onlyRow(answered).id,
     ':interview': onlyRow(published).id,
   };
-  return { url, visitors: { family, beginner, newcomer, teacher, stranger: null }, ids, stop };
+  return { url, visitors: { family, beginner, newcomer, teacher, idleTeacher, stranger: null }, ids, stop };
 }

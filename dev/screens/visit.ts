@@ -26,7 +26,8 @@ export async function visit(
   work: (page: Page) => Promise<string[]>,
 ): Promise<string[]> {
   const { screen, state, language } = showing;
-  const visitor = stage.visitors[screen.visitor ?? (state === 'empty' ? 'beginner' : 'family')];
+  const withNothing = screen.visitor === 'teacher' ? 'idleTeacher' : 'beginner';
+  const visitor = stage.visitors[state === 'empty' ? withNothing : (screen.visitor ?? 'family')];
   const device = await browser.newContext({
     ...PHONE,
     deviceScaleFactor: 2,

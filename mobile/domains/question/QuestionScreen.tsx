@@ -1,5 +1,5 @@
 import type { Question } from '@kayoeru/contract/question';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import {
@@ -35,7 +35,12 @@ export function QuestionScreen(): ReactNode {
         {({ questions }) => {
           const question = questions.find((each) => each.id === id);
           if (question) return <Thread question={question} />;
-          return mine.isFetching ? <Waiting /> : <Prompt icon={SearchX} tint="grey" title={t('missing')} />;
+          const action = { label: t('toQuestions'), onPress: () => router.dismissTo('/questions') };
+          return mine.isFetching ? (
+            <Waiting />
+          ) : (
+            <Prompt icon={SearchX} tint="grey" title={t('missing')} action={action} />
+          );
         }}
       </Loaded>
     </Screen>
@@ -102,6 +107,7 @@ function Withdrawal({ id }: { id: string }): ReactNode {
 const useText = defineTexts({
   title: { ja: '質問', en: 'Question' },
   missing: { ja: '質問が見つかりません', en: 'That question was not found' },
+  toQuestions: { ja: '受験Q&Aへ', en: 'Go to Q&A' },
   answer: { ja: '先生の回答', en: "The teacher's answer" },
   open: { ja: '回答が届くまで、しばらくお待ちください。', en: 'The answer will appear here.' },
   withdrawn: { ja: 'この質問は取り下げられました。', en: 'This question was withdrawn.' },

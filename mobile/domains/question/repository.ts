@@ -19,7 +19,7 @@ export const questionApi = api.injectEndpoints({
   endpoints: (build) => ({
     teachers: build.query<TeacherList, void>({ query: () => ({ url: '/teachers' }), providesTags: ['Question'] }),
     questions: build.query<QuestionList, void>({ query: () => ({ url: '/questions' }), ...keptOffline('Question') }),
-    inbox: build.query<Inbox, void>({ query: () => ({ url: '/teacher/inbox' }), providesTags: ['Question'] }),
+    inbox: build.query<Inbox, void>({ query: () => ({ url: '/teacher/inbox' }), ...keptOffline('Question') }),
     askQuestion: build.mutation<Question, NewQuestion>({
       query: (data) => ({ url: '/questions', method: 'POST', data }),
       onQueryStarted: listAtOnce,
