@@ -44,6 +44,16 @@ test('Acceptance check 7: Notification opt-out', async ({ server, season }) => {
   expect(await kindsSentTo(season.parent)).toEqual(['seat_opened tour']);
 });
 
+test('an alert that arrives behind an open seat is shown after it', async ({ season }) => {
+  await season.announce({ id: 'talk', capacityStatus: 'full' });
+  await season.follow('tsukimi');
+  const page = await season.open('/');
+  await season.update('talk', "capacity_status = 'available'");
+  await expect(page.getByRole('alert')).toContainText('a seat has opened');
+  await season.update('talk', "venue = '講堂'");
+  await expect(page.getByRole('alert')).toContainText('an event has changed');
+});
+
 test('the line says what comes next or why nothing will, and one tap puts it right', async ({ server, season }) => {
   const bookingUrl = `${server.url}/api/health`;
   await season.announce({ id: 'talk', bookingOpensAt: at('05-10', '08:30'), bookingUrl });

@@ -1,9 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import type { Context } from '@kayoeru/server/core/context';
+import { languageOf } from '@kayoeru/server/core/error-reply';
 import type { Api } from '@kayoeru/server/core/http';
 import type { Jobs } from '@kayoeru/server/core/jobs';
 import { notFound } from '@kayoeru/server/core/refusal';
 import { startSession } from '@kayoeru/server/domains/auth/session';
+import { profiles } from '@kayoeru/server/domains/profile/model';
+import { eq } from 'drizzle-orm';
 import { transform } from 'esbuild';
 import { z } from 'zod';
 import { repeatMorning } from '../morning';
@@ -65,8 +68,12 @@ function viewRoutes(page: Api, { context, mailbox, sites }: Parts): void {
 
 function loginRoutes(page: Api, { context, sites }: Parts): void {
   for (const [name, { title, path, findUser }] of Object.entries(LOGINS)) {
-    page.post(`/sign-in/${name}`, async (): Promise<Outcome> => {
+    page.post(`/sign-in/${name}`, async (request): Promise<Outcome> => {
       const userId = await findUser(context.db, { now: context.clock.now(), siteOf: sites.urlOf });
+      await context.db
+        .update(profiles)
+        .set({ language: languageOf(request) })
+        .where(eq(profiles.id, userId));
       const session = { token: await startSession(context, userId), userId };
       return { message: `Signed in: ${title}.`, signIn: { session, path } };
     });

@@ -17,25 +17,27 @@ interface Props {
   /** Oldest first. */
   arrivals: readonly PushPayload[];
   onOpen: (payload: PushPayload) => void;
-  onDismiss: () => void;
+  /** Takes away so many of the oldest. */
+  onDismiss: (count: number) => void;
 }
 
-/** Shows alerts over the open app where the system does not. Of several, an open seat leads. */
+/** Shows alerts over the open app where the system does not. An open seat leads, and what came later follows it. */
 export function AlertBanner({ arrivals, onOpen, onDismiss }: Props): ReactNode {
   const t = useText();
   const common = useCommonText();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const expire = useEffectEvent(onDismiss);
-  useEffect(() => {
-    const timer = arrivals.length > 0 ? setTimeout(() => expire(), SHOWN_MS) : undefined;
-    return () => clearTimeout(timer);
-  }, [arrivals]);
-
   const leading = arrivals.filter(({ kind }) => kind === 'seat_opened').at(-1) ?? arrivals.at(-1);
+  const expire = useEffectEvent((shown: PushPayload) => onDismiss(arrivals.indexOf(shown) + 1));
+  useEffect(() => {
+    const timer = leading && setTimeout(() => expire(leading), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [leading]);
+
   if (!leading) return null;
+  const close = (): void => onDismiss(arrivals.length);
   const leaveFor = (go: () => void) => (): void => {
-    onDismiss();
+    close();
     go();
   };
   return (
@@ -52,7 +54,7 @@ export function AlertBanner({ arrivals, onOpen, onDismiss }: Props): ReactNode {
             onPress={leaveFor(() => onOpen(leading))}
           />
         </Column>
-        <RoundButton bare icon={X} tone="muted" label={common('close')} onPress={onDismiss} />
+        <RoundButton bare icon={X} tone="muted" label={common('close')} onPress={close} />
       </Row>
       {arrivals.length > 1 && (
         <Column style={styles.more}>

@@ -49,7 +49,7 @@ function watchAppState(notify: () => void): () => void {
 }
 
 /** Listens to the gateway, and gives the alerts that the system did not show. */
-function useArrivals(isOpen: boolean): [PushPayload[], () => void] {
+function useArrivals(isOpen: boolean): [PushPayload[], (count: number) => void] {
   const store = useAppStore();
   const token = useAppSelector(selectToken);
   const [arrivals, setArrivals] = useState<PushPayload[]>([]);
@@ -66,7 +66,7 @@ function useArrivals(isOpen: boolean): [PushPayload[], () => void] {
     return gateway.onReceive((payload) => present(store, payload, showBanner));
   }, [listens, store, token]);
 
-  return [arrivals, () => setArrivals([])];
+  return [arrivals, (count) => setArrivals((all) => all.slice(count))];
 }
 
 /** Asks for permission once, when the first favourite makes alerts possible. */
