@@ -4,6 +4,7 @@ import { ListRow, RowGroup, Section } from '@/components';
 import { defineTexts } from '@/core/text/texts';
 import { useFavorites } from '../favorite/hooks';
 import { findFavorite } from '../favorite/repository';
+import { useTableText } from '../favorite/table-texts';
 import { briefName } from '../school/identity';
 import { openSchool } from '../school/links';
 import { SchoolTile } from '../school/SchoolTile';
@@ -11,6 +12,7 @@ import { SchoolTile } from '../school/SchoolTile';
 /** Memos are too long for a column, so each has a row. */
 export function Memos({ schools }: { schools: readonly SchoolDetail[] }): ReactNode {
   const t = useText();
+  const table = useTableText();
   const favorites = useFavorites().data;
   return (
     <Section title={t('title')}>
@@ -21,7 +23,7 @@ export function Memos({ schools }: { schools: readonly SchoolDetail[] }): ReactN
             bold
             leading={<SchoolTile school={school} scale="small" />}
             title={briefName(school)}
-            detail={findFavorite(favorites, school.id)?.memo || t('write')}
+            detail={findFavorite(favorites, school.id)?.memo || table('writeMemo')}
             onPress={() => openSchool(school.id, 'memo')}
           />
         ))}
@@ -30,4 +32,4 @@ export function Memos({ schools }: { schools: readonly SchoolDetail[] }): ReactN
   );
 }
 
-const useText = defineTexts({ title: { ja: 'メモ', en: 'Memos' }, write: { ja: 'メモを書く', en: 'Write a memo' } });
+const useText = defineTexts({ title: { ja: 'メモ', en: 'Memos' } });

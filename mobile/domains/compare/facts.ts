@@ -8,6 +8,7 @@ import { defineTexts } from '@/core/text/texts';
 import { useUnits } from '../history/units';
 import { useProfile } from '../profile/hooks';
 import { useScaleName, useSchoolWord, useScoreSourceText, useSubjectsName } from '../school/vocabulary';
+import { useFilterName } from '../search/filter-words';
 import { leaders } from './best';
 import type { Cell, Fact } from './FactRow';
 
@@ -22,6 +23,7 @@ export function useFacts(schools: readonly SchoolDetail[]): Fact[] {
   const t = useText();
   const word = useSchoolWord();
   const common = useCommonText();
+  const filterName = useFilterName();
   const scaleName = useScaleName();
   const sourceText = useScoreSourceText();
   const subjectsName = useSubjectsName();
@@ -58,7 +60,7 @@ export function useFacts(schools: readonly SchoolDetail[]): Fact[] {
       const count = commute.minutes;
       return { figure: count, value: word('minutes', { count }), note: stacked(estimate(commute)) };
     }),
-    ranked(facts(t('transfers'), estimates), 'fewest', ({ commute }) => {
+    ranked(facts(filterName('transfers'), estimates), 'fewest', ({ commute }) => {
       if (!commute) return null;
       const note = stacked(commute.endsByBus && t('thenBus'), estimate(commute));
       return { figure: commute.transfers, value: t('times', { count: commute.transfers }), note };
@@ -71,7 +73,7 @@ export function useFacts(schools: readonly SchoolDetail[]): Fact[] {
     ranked(word('passRate'), 'highest', ({ topUniPassRate: rate, passRateSum: sum }) =>
       rate === null ? null : { figure: rate, value: share.full(rate), note: sum ? t('sum', sum) : t('entered') },
     ),
-    worded(t('subjects'), ({ examSessions, gender }) => {
+    worded(filterName('subjects'), ({ examSessions, gender }) => {
       const general = examSessions.filter(appliesToChild(childSex, gender)).filter(({ returnee }) => !returnee);
       const offered = EXAM_SUBJECTS.filter((subject) => general.some(({ subjects }) => subjects.includes(subject)));
       return stacked(...offered.map((subject) => subjectsName(subject)));
@@ -81,8 +83,6 @@ export function useFacts(schools: readonly SchoolDetail[]): Fact[] {
 }
 
 const useText = defineTexts({
-  transfers: { ja: '乗換', en: 'Transfers' },
-  subjects: { ja: '入試科目', en: 'Subjects' },
   times: { ja: '{{count}}回', en: '{{count}}' },
   thenBus: { ja: '＋バス', en: '+ bus' },
   start: { ja: '始業 {{time}}', en: 'for {{time}}' },

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Check from 'lucide-react-native/icons/check';
@@ -9,6 +8,7 @@ import { ActionButton, Column, Loaded, OfflineNotice, RoundButton, Screen, TabHe
 import { useRefreshOnReturn } from '@/core/network/refresh';
 import { useFormats } from '@/core/text/format';
 import { defineTexts } from '@/core/text/texts';
+import { openComparison } from '../compare/links';
 import { useProfile } from '../profile/hooks';
 import { FictionNotice } from '../school/FictionNotice';
 import { useScaleName, useSchoolWord } from '../school/vocabulary';
@@ -18,7 +18,7 @@ import { useFavorites } from './hooks';
 import { NoFavorites } from './NoFavorites';
 
 function compare(): void {
-  router.push('/compare');
+  openComparison([]);
 }
 
 export function FavoritesScreen(): ReactNode {

@@ -4,6 +4,7 @@ import { type Action, Notice } from '@/components';
 import type { Remote } from '@/core/network/api';
 import { useCommonText } from '@/core/text/common';
 import { corner, gutter, shadow, space } from '@/tokens';
+import { useSearchText } from '../search/texts';
 import { useMapText } from './texts';
 
 interface Props {
@@ -24,7 +25,8 @@ function MapNotice({ top, ...notice }: Props): ReactNode {
 /** Says why the map is empty. A longer limit would not help where the schools lack a value that is filtered by. */
 export function NoPins({ onShowUnknown, top }: { onShowUnknown?: () => void; top: number }): ReactNode {
   const t = useMapText();
-  const action = onShowUnknown && { label: t('showUnknown'), onPress: onShowUnknown };
+  const search = useSearchText();
+  const action = onShowUnknown && { label: search('showUnknown'), onPress: onShowUnknown };
   return <MapNotice message={t(action ? 'onlyUnknown' : 'noSchools')} action={action} top={top} />;
 }
 

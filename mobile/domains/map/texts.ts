@@ -25,7 +25,6 @@ export const useMapText = defineTexts({
     ja: '情報が未登録で、条件に合うかわからない学校は表示していません。',
     en: 'Schools are left out where a value that you filter by is not known.',
   },
-  showUnknown: { ja: '表示する', en: 'Show anyway' },
   partlyLoaded: { ja: '地図の一部を読み込めませんでした。', en: 'Part of the map could not be loaded.' },
 });
 
