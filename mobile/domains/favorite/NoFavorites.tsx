@@ -19,6 +19,6 @@ export function NoFavorites({ message }: { message: string }): ReactNode {
 }
 
 const useText = defineTexts({
-  title: { ja: 'お気に入りの学校がまだありません', en: 'No favourite schools yet' },
+  title: { ja: 'お気に入りはまだありません', en: 'No favourite schools yet' },
   find: { ja: '学校をさがす', en: 'Find schools' },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LoadFailure, Spinner } from '@/components';
 import type { Remote } from '@/core/network/api';
-import { space } from '@/tokens';
+import { gutter, space } from '@/tokens';
 import { useFavorites } from '../favorite/hooks';
 import { useProfile } from '../profile/hooks';
 import { useMapColors } from './colors';
@@ -91,5 +91,5 @@ export function CommuteMap(props: Props): ReactNode {
 const styles = StyleSheet.create({
   page: { flex: 1, overflow: 'hidden' },
   controls: { position: 'absolute', left: 0, right: 0, zIndex: 1, gap: space.xs, pointerEvents: 'box-none' },
-  waiting: { flex: 1, justifyContent: 'center' },
+  waiting: { flex: 1, justifyContent: 'center', paddingHorizontal: gutter },
 });
