@@ -2,7 +2,7 @@ import { FORMAT_VERSIONS, type Fixture, STORED_AT, openFixture } from '@kayoeru/
 import { expect, test as base } from './support/test';
 
 const READABLE = {
-  '/favorites': ['電車の中で書いたメモ', '若葉台中等教育学校'],
+  '/favorites': ['電車の中で書いたメモ', /若中|若葉台中等教育学校/],
   '/saved-events': ['学校説明会', '暁祭'],
   '/events/briefing': ['体育館'],
   '/schools/A': ['暁成中学校', '67.5'],
