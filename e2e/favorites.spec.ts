@@ -125,3 +125,14 @@ test('a memo that is too long says so and is not lost', async ({ server, openApp
   await memoField(page).fill('🏫'.repeat(2000));
   await stored(parent, 'memo').toContain('🏫'.repeat(2000));
 });
+
+test('the table fits its rows again when the window changes width', async ({ server, openApp }) => {
+  const parent = await parentWithFavorites(server);
+  const page = await openApp(parent, '/favorites', { viewport: { width: 320, height: 900 } });
+  const last = page.getByTestId('favorite').filter({ hasText: NAMES.shirakaba });
+  for (const width of [320, 820, 320]) {
+    await page.setViewportSize({ width, height: 900 });
+    await expect.poll(async () => (await last.boundingBox())?.width).toBeCloseTo(Math.min(width, 640) - 34, 0);
+    await expect(last).toBeInViewport({ ratio: 0.98 });
+  }
+});
