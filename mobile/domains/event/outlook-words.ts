@@ -29,7 +29,7 @@ export const useSilenceText = defineTexts<Silence>({
 });
 
 const useText = defineTexts({
-  reminder: { ja: '{{when}} に予約開始をお知らせします', en: 'Next: a booking reminder, {{when}}' },
+  reminder: { ja: '{{when}} に予約開始を通知', en: 'Next: a booking reminder, {{when}}' },
   today: { ja: '今日 {{time}}', en: 'today at {{time}}' },
   tomorrow: { ja: '明日 {{time}}', en: 'tomorrow at {{time}}' },
   seat: { ja: '空席が出たらすぐにお知らせします', en: 'You will hear as soon as a seat opens' },
