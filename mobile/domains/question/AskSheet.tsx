@@ -57,7 +57,7 @@ export function AskSheet({ teacher, onAsked, onClose }: Props): ReactNode {
 const useText = defineTexts({
   heading: { ja: '質問する', en: 'Ask a question' },
   title: { ja: 'タイトル', en: 'Title' },
-  example: { ja: '例：過去問はいつから始める？', en: 'When should we start past papers?' },
+  example: { ja: '例：過去問はいつから始める？', en: 'When to start past papers?' },
   body: { ja: '質問の内容（{{min}}文字以上）', en: 'Your question ({{min}} characters or more)' },
   advice: {
     ja: '学年やいまの状況も添えてください。お名前や連絡先は書かないでください。',
