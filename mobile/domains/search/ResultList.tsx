@@ -16,6 +16,9 @@ interface Props {
   onPress: (schoolId: string) => void;
 }
 
+/** In points. The web's default is twice as far, and every row that is drawn costs each search its time. */
+const DRAWN_BEYOND = 250;
+
 type Item = SchoolSummary | 'noMatches' | 'unknownNotice';
 
 export function ResultList({ picked, onPress, ...newest }: Props): ReactNode {
@@ -41,6 +44,7 @@ export function ResultList({ picked, onPress, ...newest }: Props): ReactNode {
         data={itemsOf(results)}
         getItemType={(item) => (typeof item === 'string' ? item : 'school')}
         renderItem={({ item }) => <View style={styles.item}>{contentOf(item)}</View>}
+        drawDistance={DRAWN_BEYOND}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

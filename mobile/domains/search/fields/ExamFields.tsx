@@ -1,6 +1,7 @@
 import { EXAM_SUBJECTS, SCORE_SCALES } from '@kayoeru/contract/exam';
 import { difference, intersection, isSubset, union } from 'es-toolkit/array';
-import type { ReactNode } from 'react';
+import { isEqual } from 'es-toolkit/predicate';
+import { type ReactNode, memo } from 'react';
 import { ChooseAny, ChooseOne, LinkButton, Row, Select, Text, optionsOf } from '@/components';
 import { defineTexts } from '@/core/text/texts';
 import { useProfile } from '../../profile/hooks';
@@ -48,7 +49,6 @@ export function ScoreField({ query: { scale, minScore, maxScore }, change }: Fie
 
 export function ExamDatesField({ name, query, change }: FieldProps): ReactNode {
   const t = useText();
-  const dateName = useExamDateName();
   const { data } = useSearchResults(query);
   const chosen = query.examDates ?? [];
   // A day of a past season stays on offer for as long as it is chosen, so that it can be taken off.
@@ -60,6 +60,15 @@ export function ExamDatesField({ name, query, change }: FieldProps): ReactNode {
       </Text>
     );
   }
+  return <ExamDates name={name} offered={offered} chosen={chosen} change={change} />;
+}
+
+type DatesProps = Omit<FieldProps, 'query'> & Record<'offered' | 'chosen', string[]>;
+
+/** Every reply brings the same two dozen dates anew, so they are compared by value. */
+const ExamDates = memo(function ExamDates({ name, offered, chosen, change }: DatesProps): ReactNode {
+  const t = useText();
+  const dateName = useExamDateName();
   const choose = (dates: string[]): void => change({ examDates: intersection(offered, dates) });
   const january = offered.filter((date) => date.includes('-01-'));
   const hasJanuary = isSubset(chosen, january);
@@ -76,7 +85,7 @@ export function ExamDatesField({ name, query, change }: FieldProps): ReactNode {
       )}
     </>
   );
-}
+}, isEqual);
 
 export function SubjectsField({ name, query, change }: FieldProps): ReactNode {
   return (

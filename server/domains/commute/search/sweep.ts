@@ -75,8 +75,9 @@ function goBackThrough(scan: Sweep, minute: number): void {
     if (isEstimated[after]) inReach[after * LIMITS + VIA_ESTIMATE]! |= byAnyWay;
     for (let limit = 0; limit < LIMITS; limit++) {
       const gained = inReach[after * LIMITS + limit]! & ~inReach[before * LIMITS + limit]!;
+      if (gained === 0) continue;
       inReach[before * LIMITS + limit]! |= gained;
-      if (before < platformCount && gained !== 0) lastTrainLeaves(scan, minute, before, limit, gained);
+      if (before < platformCount) lastTrainLeaves(scan, minute, before, limit, gained);
     }
   }
 }
