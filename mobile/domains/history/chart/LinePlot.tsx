@@ -125,6 +125,8 @@ function RulesAndLines({ lines, axis, height, columns, columnWidth }: Drawing): 
         key={JSON.stringify(stretches)}
         dataSet={stretches}
         thickness={chartSize.line}
+        // Even a chart that is not animated runs its animation, unseen, for four seconds.
+        animationDuration={0}
         hideDataPoints
         disableScroll
         height={height}
