@@ -4,7 +4,7 @@ import { SchoolSummary } from './school';
 import { Timestamp } from './time';
 
 export const MEMO_LENGTH: LengthLimit = { min: 0, max: 2000 };
-export const MOST_FAVORITES = 500;
+const MOST_FAVORITES = 500;
 
 export const Favorite = z.object({
   schoolId: z.string(),

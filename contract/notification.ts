@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Timestamp } from './time';
 
-export const REMINDER_KINDS = ['booking_today', 'booking_soon'] as const;
+const REMINDER_KINDS = ['booking_today', 'booking_soon'] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
 
 export const NOTIFICATION_KINDS = [

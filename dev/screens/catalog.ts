@@ -26,6 +26,7 @@ function tap(role: Step['role'], ja: string, en = ja): Step {
 const SCHOOL = '/schools/tsukimizaka';
 const MAP = tap('radio', '地図', 'Map');
 const STATION = { ...tap('searchbox', '駅名', 'Station'), text: 'むさし' };
+const schoolNamed = (text: string): Step => ({ ...tap('searchbox', '学校名', 'School'), text });
 
 /** Every screen and sheet. `:event`, `:question` and `:interview` stand for one of the sample family's. */
 export const SCREENS: Record<string, ScreenEntry> = {
@@ -52,11 +53,10 @@ export const SCREENS: Record<string, ScreenEntry> = {
   'event-alerts': { path: '/event-alerts', isRemote: true },
   search: { path: '/search', isRemote: true },
   'search-filters': { path: '/search', steps: [tap('button', '絞り込み', 'Filters')] },
+  'search-no-match': { path: '/search', steps: [schoolNamed('どこにもない')] },
   map: { path: '/search', steps: [MAP], isRemote: true },
-  'map-route': {
-    path: '/search',
-    steps: [{ ...tap('searchbox', '学校名', 'School'), text: '月見坂' }, MAP, tap('button', '月見坂女子')],
-  },
+  'map-route': { path: '/search', steps: [schoolNamed('月見坂'), MAP, tap('button', '月見坂女子')] },
+  'map-no-match': { path: '/search', steps: [schoolNamed('どこにもない'), MAP] },
   school: { path: SCHOOL, isRemote: true },
   'school-history': { path: `${SCHOOL}?tab=history` },
   'school-exams': { path: `${SCHOOL}?tab=exams` },

@@ -10,7 +10,7 @@ import type { NamedPlace } from './network/network';
 
 const station = { id: stations.id, name: stations.name, lat: stations.lat, lng: stations.lng };
 
-export function readStationPlaces(db: Db): Promise<NamedPlace[]> {
+function readStationPlaces(db: Db): Promise<NamedPlace[]> {
   return db.select(station).from(stations).orderBy(asc(stations.id));
 }
 
