@@ -57,6 +57,10 @@ export function shiftDay(day: Day, days: number): Day {
   return dayOf(addHours(toInstant(day), days * 24));
 }
 
+export function daysBetween(from: Day, to: Day): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
 export function toMinutes(time: ClockTime): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }

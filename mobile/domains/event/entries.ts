@@ -1,5 +1,5 @@
 import { type SchoolEvent, isPast } from '@kayoeru/contract/event';
-import { type ClockTime, DAY_MS, type Day, dayOf, shiftDay, toInstant } from '@kayoeru/contract/time';
+import { type ClockTime, type Day, dayOf, daysBetween, shiftDay, toInstant } from '@kayoeru/contract/time';
 import { partition, sortBy } from 'es-toolkit/array';
 import { knownTime } from './vocabulary';
 
@@ -14,10 +14,6 @@ export interface DayEntry {
 
 // A video that is on show for a month would put a dot on every day, so it gets its first and last.
 const MOST_DAYS_MARKED = 7;
-
-export function daysBetween(first: Day, last: Day): number {
-  return (toInstant(last).getTime() - toInstant(first).getTime()) / DAY_MS;
-}
 
 function daysHeld({ startsAt, endsAt }: SchoolEvent): Day[] {
   const first = dayOf(startsAt);

@@ -1,9 +1,9 @@
 import { isPast } from '@kayoeru/contract/event';
 import { FORMATS } from '@kayoeru/contract/format';
 import type { Language } from '@kayoeru/contract/language';
-import { DAY_MS, MINUTE_MS, atTime, dayOf } from '@kayoeru/contract/time';
+import { DAY_MS, MINUTE_MS, atTime, dayOf, daysBetween } from '@kayoeru/contract/time';
 import { defineTexts } from '@/core/text/texts';
-import { type DayEntry, daysBetween } from '../event/entries';
+import { type DayEntry } from '../event/entries';
 
 /** The first booking that has yet to open, of an event that the user has not booked. */
 export function nextBooking(entries: readonly DayEntry[], now: Date): DayEntry | undefined {

@@ -1,6 +1,6 @@
-import { type Day, shiftDay } from '@kayoeru/contract/time';
+import { type Day, daysBetween, shiftDay } from '@kayoeru/contract/time';
 import type { Span } from './plain-text';
-import { type DateSetting, WEEKDAYS, type WrittenDate, daysBetween, settleDay, yearOfEra } from './year';
+import { type DateSetting, WEEKDAYS, type WrittenDate, settleDay, yearOfEra } from './year';
 
 interface PlacedDate extends Span {
   written: WrittenDate;

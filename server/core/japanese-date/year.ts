@@ -66,7 +66,7 @@ function dayInSchoolYear(schoolYear: number, written: WrittenDate): Day | null {
 
 function dayWithin(written: WrittenDate, anchor: Day, least: number, most: number): Day | null {
   const anchorYear = Number(anchor.slice(0, 4));
-  const anchorCount = countOfDay(anchor);
+  const anchorCount = Date.parse(anchor) / DAY_MS;
   let nearest: { day: Day; distance: number } | undefined;
   for (let year = anchorYear - 2; year <= anchorYear + 1; year++) {
     const offset = dayCount(year, written.month, written.date) - anchorCount;
@@ -88,14 +88,6 @@ const THURSDAY = 4;
 /** Days since Thursday 1 January 1970. */
 function dayCount(year: number, month: number, date: number): number {
   return Date.UTC(year, month - 1, date) / DAY_MS;
-}
-
-function countOfDay(day: Day): number {
-  return dayCount(Number(day.slice(0, 4)), Number(day.slice(5, 7)), Number(day.slice(8, 10)));
-}
-
-export function daysBetween(from: Day, to: Day): number {
-  return countOfDay(to) - countOfDay(from);
 }
 
 const SCHOOL_YEAR =

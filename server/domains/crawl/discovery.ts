@@ -1,7 +1,6 @@
-import { type Day, dayOf } from '@kayoeru/contract/time';
+import { type Day, dayOf, daysBetween } from '@kayoeru/contract/time';
 import { countBy, dropWhile, sumBy, uniqBy } from 'es-toolkit';
 import { toPlainText } from '../../core/japanese-date/plain-text';
-import { daysBetween } from '../../core/japanese-date/year';
 import { type Link, type Reading, resolveLink } from '../page/reading';
 import { isForOthers, publicOf } from '../page/wording/audience';
 import { namesEvent } from '../page/wording/names';

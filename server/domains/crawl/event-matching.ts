@@ -1,6 +1,5 @@
-import { type Day, HOUR_MS, hasTime } from '@kayoeru/contract/time';
+import { type Day, HOUR_MS, daysBetween, hasTime } from '@kayoeru/contract/time';
 import { minBy } from 'es-toolkit';
-import { daysBetween } from '../../core/japanese-date/year';
 import type { EventValues, FoundEvent } from '../page/reading';
 import { areTitlesAlike, areToldApart, titleKey } from '../page/same-event';
 import { ROUND } from '../page/wording/names';

@@ -1,7 +1,6 @@
-import type { Day } from '@kayoeru/contract/time';
+import { type Day, daysBetween } from '@kayoeru/contract/time';
 import { type DateMention, findDates } from '../../core/japanese-date/dates';
 import { toPlainText } from '../../core/japanese-date/plain-text';
-import { daysBetween } from '../../core/japanese-date/year';
 import { type Block, type Line, isLine } from './outline';
 import { fieldOfLabel } from './wording/labels';
 import { namesEvent } from './wording/names';

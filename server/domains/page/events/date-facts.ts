@@ -1,5 +1,6 @@
+import { daysBetween } from '@kayoeru/contract/time';
 import { listDays } from '../../../core/japanese-date/dates';
-import { daysBetween, schoolYearOf } from '../../../core/japanese-date/year';
+import { schoolYearOf } from '../../../core/japanese-date/year';
 import { onDate } from '../wording/booking';
 import type { Clause } from '../wording/labels';
 import type { DateRun } from './date-runs';

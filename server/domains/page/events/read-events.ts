@@ -1,8 +1,7 @@
 import type { CapacityStatus } from '@kayoeru/contract/event';
-import type { Day, Moment } from '@kayoeru/contract/time';
+import { type Day, type Moment, daysBetween } from '@kayoeru/contract/time';
 import { groupBy } from 'es-toolkit';
 import { toMoment } from '../../../core/japanese-date/period';
-import { daysBetween } from '../../../core/japanese-date/year';
 import { eventTypeOf } from '../event-type';
 import type { Block } from '../outline';
 import { type EventReading, type FoundEvent, type PageSetting, UnreadablePage, resolveLink } from '../reading';
