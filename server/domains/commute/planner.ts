@@ -1,6 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { LONGEST_COMMUTE } from '@kayoeru/contract/commute';
-import { chunk, once, range, uniqBy } from 'es-toolkit';
+import { chunk, once, range, sortBy, uniqBy } from 'es-toolkit';
 import { type Gist, gistOf } from './describe';
 import { type Gate, type WaysToGate, waysTo } from './network/gates';
 import { type Network, platformsByStation } from './network/network';
@@ -93,7 +93,8 @@ function startsFrom(homePlatforms: readonly number[], { changes }: Network): Sta
 async function search(timetable: Timetable, goals: readonly Goal[]): Promise<LeadTimes[]> {
   const results = new Map<Goal, LeadTimes>();
   // A sweep lasts from its last deadline to well before its first, so like deadlines go together.
-  const inOrder = goals.toSorted((a, b) => a.deadline - b.deadline);
+  // So do neighbours on a line, which share their last trains.
+  const inOrder = sortBy(goals, ['deadline', ({ exits }) => exits[0]?.platform]);
   for (const batch of chunk(inOrder, GOALS_A_SWEEP)) {
     sweep(timetable, batch).forEach((leadTimes, index) => results.set(batch[index]!, leadTimes));
     await letOthersRun();

@@ -55,7 +55,10 @@ export interface Journey extends Departure {
 /** How long before the deadline one must set off for the last train within a limit. */
 export function leadTimeFrom({ starts }: Home, { leadTimes }: Destination, limit: number): number {
   let least = NO_ROUTE;
-  for (const { platform, minutes } of starts) least = Math.min(least, minutes + leadTime(leadTimes, platform, limit));
+  for (let at = 0; at < starts.length; at++) {
+    const { platform, minutes } = starts[at]!;
+    least = Math.min(least, minutes + leadTime(leadTimes, platform, limit));
+  }
   return least;
 }
 

@@ -68,16 +68,16 @@ function goBackThrough(scan: Sweep, minute: number): void {
   for (let at = 0; at < opening.length; at += 2) inReach[opening[at]!]! |= opening[at + 1]!;
 
   for (let move = firstMoveAt[minute + 1]! - 1, first = firstMoveAt[minute]!; move >= first; move--) {
-    const before = from[move]!;
-    const after = to[move]!;
-    const byAnyWay = inReach[after * LIMITS + MOST_TRANSFERS]!;
+    const before = from[move]! * LIMITS;
+    const after = to[move]! * LIMITS;
+    const byAnyWay = inReach[after + MOST_TRANSFERS]!;
     if (byAnyWay === 0) continue;
-    if (isEstimated[after]) inReach[after * LIMITS + VIA_ESTIMATE]! |= byAnyWay;
+    if (isEstimated[to[move]!]) inReach[after + VIA_ESTIMATE]! |= byAnyWay;
+    const isBoarding = from[move]! < platformCount;
     for (let limit = 0; limit < LIMITS; limit++) {
-      const gained = inReach[after * LIMITS + limit]! & ~inReach[before * LIMITS + limit]!;
-      if (gained === 0) continue;
-      inReach[before * LIMITS + limit]! |= gained;
-      if (before < platformCount) lastTrainLeaves(scan, minute, before, limit, gained);
+      const gained = inReach[after + limit]! & ~inReach[before + limit]!;
+      inReach[before + limit]! |= gained;
+      if (isBoarding && gained !== 0) lastTrainLeaves(scan, minute, from[move]!, limit, gained);
     }
   }
 }
