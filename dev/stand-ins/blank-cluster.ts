@@ -1,5 +1,5 @@
-import { existsSync, openAsBlob } from 'node:fs';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { randomUUID } from 'node:crypto';
 import { PGlite } from '@electric-sql/pglite';
 
@@ -17,5 +17,6 @@ export async function blankCluster(): Promise<Blob> {
     await rename(unfinished, COPY);
     await engine.close();
   }
-  return openAsBlob(COPY);
+  // Read whole: a blob backed by the file breaks when another process renames its own copy into place.
+  return new Blob([await readFile(COPY)]);
 }
