@@ -190,3 +190,36 @@ test('a long list draws a few rows, keeps its place behind a school, and starts 
   await expect(page.getByRole('link').first()).toContainText('Away 10');
   await expect(row(10)).toBeInViewport();
 });
+
+test('the result list renders its visible rows after Back from a school opened mid-scroll', async ({
+  server,
+  openApp,
+}) => {
+  for (let minutes = 10; minutes < 70; minutes++) await addSchoolAway(server.db, `Away ${minutes}`, minutes);
+  const page = await openApp(await server.signIn(AT_HOME), '/search');
+  const getResultRow = (minutes: number) => page.getByRole('link', { name: `Away ${minutes}` });
+
+  for (const minutes of [13, 16, 19, 22, 25, 28]) {
+    // Clicks in the page, because Playwright's click waits until scrolling has ended.
+    await getResultRow(minutes).evaluate(async (link: HTMLElement) => {
+      link.scrollIntoView();
+      await new Promise(requestAnimationFrame);
+      link.click();
+    });
+    await expect(page.getByRole('region', { name: 'Facts' })).toBeVisible();
+    await press(page, 'Back');
+    await expect(getResultRow(minutes + 4)).toBeInViewport();
+  }
+});
+
+test('the search field cannot receive keyboard focus while another tab is active', async ({ server, openApp }) => {
+  const page = await openApp(await server.signIn(AT_HOME), '/search');
+  const searchField = page.getByLabel('School name');
+  await expect(searchField).toBeVisible();
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
+  await searchField.focus();
+
+  await expect(searchField).not.toBeFocused();
+});

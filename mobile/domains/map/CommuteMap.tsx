@@ -44,14 +44,10 @@ export function CommuteMap(props: Props): ReactNode {
 
   const pins = results.data && pinsOf(results.data.schools, limit, favorites?.map(({ schoolId }) => schoolId) ?? []);
   return (
-    <View
-      style={[styles.page, { backgroundColor: land }]}
-      // A screen that another covers measures nothing, and the map must keep its place meanwhile.
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setView(layout)}
-    >
+    <View style={[styles.page, { backgroundColor: land }]} onLayout={({ nativeEvent: { layout } }) => setView(layout)}>
       <View
         style={[styles.controls, { paddingTop: insets.top + space.md }]}
-        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setTop(layout.height)}
+        onLayout={({ nativeEvent: { layout } }) => setTop(layout.height)}
       >
         <LimitCard
           station={homeStation.name}

@@ -1,8 +1,7 @@
 import type { SchoolSummary } from '@kayoeru/contract/school';
 import { FlashList } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
-import { Activity, type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { gutter, space } from '@/tokens';
 import { SchoolRow } from '../school/SchoolRow';
 import type { AnsweredSearch } from './repository';
@@ -26,8 +25,6 @@ export function ResultList({ picked, onPress, ...newest }: Props): ReactNode {
   const results = useDeferredValue(newest.results);
   const header = useDeferredValue(newest.header);
   const { edition, noteScroll } = useEdition(JSON.stringify({ ...results.query, includeUnknown: undefined }));
-  // A browser gives a covered screen no size. The list would find its rows flat, and draw them all to fill itself.
-  const isCovered = !useIsFocused() && Platform.OS === 'web';
 
   function contentOf(item: Item): ReactNode {
     if (item === 'noMatches') return <NoMatches results={results} />;
@@ -38,21 +35,19 @@ export function ResultList({ picked, onPress, ...newest }: Props): ReactNode {
   }
 
   return (
-    <Activity mode={isCovered ? 'hidden' : 'visible'}>
-      <FlashList
-        key={edition}
-        data={itemsOf(results)}
-        getItemType={(item) => (typeof item === 'string' ? item : 'school')}
-        renderItem={({ item }) => <View style={styles.item}>{contentOf(item)}</View>}
-        drawDistance={DRAWN_BEYOND}
-        ListHeaderComponent={header}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.content}
-        onScroll={noteScroll}
-      />
-    </Activity>
+    <FlashList
+      key={edition}
+      data={itemsOf(results)}
+      getItemType={(item) => (typeof item === 'string' ? item : 'school')}
+      renderItem={({ item }) => <View style={styles.item}>{contentOf(item)}</View>}
+      drawDistance={DRAWN_BEYOND}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      onScroll={noteScroll}
+    />
   );
 }
 

@@ -5,6 +5,7 @@ import { AlertReceiver } from '../notification/AlertReceiver';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { ProfileContext, useRemoteProfile } from '../profile/hooks';
 import { KeepFresh } from './KeepFresh';
+import { renderScreenLayout, STACK_PRESENTATION } from './navigator-config';
 
 /** Everything behind sign-in. Its screens can count on a profile. */
 export function MainLayout(): ReactNode {
@@ -21,7 +22,10 @@ export function MainLayout(): ReactNode {
       {profile.data.homeStation ? (
         <>
           <KeepFresh />
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack
+            screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }}
+            screenLayout={renderScreenLayout}
+          />
           <AlertReceiver />
         </>
       ) : (

@@ -8,6 +8,7 @@ import { selectToken } from '@/core/store/session';
 import { useTypeface } from '@/core/theme/fonts';
 import { useNoteWantedPage } from '../auth/wanted-page';
 import { LanguageFollower } from '../profile/language';
+import { renderScreenLayout, STACK_PRESENTATION } from './navigator-config';
 import { Providers } from './Providers';
 
 void preventAutoHideAsync();
@@ -32,7 +33,7 @@ function RootStack(): ReactNode {
   if (!isReady) return null;
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }} screenLayout={renderScreenLayout}>
         <Stack.Protected guard={isSignedIn}>
           <Stack.Screen name="(main)" />
           <Stack.Screen name="+not-found" />

@@ -7,6 +7,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { AboveTabBar, TabBar } from '@/components';
 import { defineTexts } from '@/core/text/texts';
+import { renderScreenLayout } from './navigator-config';
 
 const TABS = [
   { route: 'index', icon: House },
@@ -19,7 +20,11 @@ const TABS = [
 export function TabsLayout(): ReactNode {
   return (
     <AboveTabBar value>
-      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <Bar {...props} />}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenLayout}
+        tabBar={(props) => <Bar {...props} />}
+      >
         {TABS.map(({ route }) => (
           <Tabs.Screen key={route} name={route} />
         ))}
