@@ -171,44 +171,49 @@ test('one tap chooses every exam day of January', async ({ server, openApp }) =>
   await expectListed(page, ['Saitama', 'Chiba']);
 });
 
+/** Adds 60 schools named `Away ${minutes}`, one for each commute from 10 to 69 minutes. */
+async function addLongSchoolList(db: Db) {
+  for (let minutes = 10; minutes < 70; minutes++) await addSchoolAway(db, `Away ${minutes}`, minutes);
+}
+
+const getResultRow = (page: Page, minutes: number) => page.getByRole('link', { name: `Away ${minutes}` });
+
 test('a long list draws a few rows, keeps its place behind a school, and starts again for a new search', async ({
   server,
   openApp,
 }) => {
-  for (let minutes = 10; minutes < 70; minutes++) await addSchoolAway(server.db, `Away ${minutes}`, minutes);
+  await addLongSchoolList(server.db);
   const page = await openApp(await server.signIn(AT_HOME), '/search');
-  const row = (minutes: number) => page.getByRole('link', { name: `Away ${minutes}` });
-  for (let minutes = 10; minutes <= 40; minutes += 2) await row(minutes).scrollIntoViewIfNeeded();
+  for (let minutes = 10; minutes <= 40; minutes += 2) await getResultRow(page, minutes).scrollIntoViewIfNeeded();
 
-  await row(40).click();
+  await getResultRow(page, 40).click();
   await expect(page.getByRole('region', { name: 'Facts' })).toBeVisible();
   expect(await page.getByRole('link', { includeHidden: true }).count()).toBeLessThan(40);
   await press(page, 'Back');
-  await expect(row(40)).toBeInViewport();
+  await expect(getResultRow(page, 40)).toBeInViewport();
 
   await page.getByLabel('School name').fill('Away');
   await expect(page.getByRole('link').first()).toContainText('Away 10');
-  await expect(row(10)).toBeInViewport();
+  await expect(getResultRow(page, 10)).toBeInViewport();
 });
 
 test('the result list renders its visible rows after Back from a school opened mid-scroll', async ({
   server,
   openApp,
 }) => {
-  for (let minutes = 10; minutes < 70; minutes++) await addSchoolAway(server.db, `Away ${minutes}`, minutes);
+  await addLongSchoolList(server.db);
   const page = await openApp(await server.signIn(AT_HOME), '/search');
-  const getResultRow = (minutes: number) => page.getByRole('link', { name: `Away ${minutes}` });
 
   for (const minutes of [13, 16, 19, 22, 25, 28]) {
     // Clicks in the page, because Playwright's click waits until scrolling has ended.
-    await getResultRow(minutes).evaluate(async (link: HTMLElement) => {
+    await getResultRow(page, minutes).evaluate(async (link: HTMLElement) => {
       link.scrollIntoView();
       await new Promise(requestAnimationFrame);
       link.click();
     });
     await expect(page.getByRole('region', { name: 'Facts' })).toBeVisible();
     await press(page, 'Back');
-    await expect(getResultRow(minutes + 4)).toBeInViewport();
+    await expect(getResultRow(page, minutes + 4)).toBeInViewport();
   }
 });
 
